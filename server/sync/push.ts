@@ -1,0 +1,55 @@
+import type { Timestamp } from '../../contract/records';
+import type { OpResult, PushRequest, PushResponse } from '../../contract/sync-protocol';
+import { ApiError } from '../api-error';
+import { hashText } from '../hashing';
+import type { Repository } from '../repository';
+import { runAccountTransaction } from './account-transaction';
+import { assertGeneration } from './generation';
+import { applyBatch } from './merge';
+
+interface PushContext {
+  userId: string;
+  databaseGeneration: string;
+  now: Timestamp;
+  createId(): string;
+}
+
+function hashOps(ops: unknown[]): string {
+  try {
+    return hashText(JSON.stringify(ops));
+  } catch {
+    // JSON.parse accepts nesting depths at which JSON.stringify overflows the stack.
+    throw new ApiError('invalid_request', 'ops is nested too deeply');
+  }
+}
+
+/** Applies a batch exactly once; a repeat of the device's latest batch gets the stored results. */
+export async function pushBatch(
+  repository: Repository,
+  { userId, databaseGeneration, now, createId }: PushContext,
+  request: Omit<PushRequest, 'ops'> & { ops: unknown[] },
+): Promise<PushResponse> {
+  assertGeneration(databaseGeneration, request.databaseGeneration);
+  const { deviceId, batchSequence, ops } = request;
+  const contentHash = hashOps(ops);
+
+  const results = await runAccountTransaction(
+    repository,
+    userId,
+    async ({ stores: { records }, reader, latestVersion, saveOutput }) => {
+      const previous = await records.findBatch(userId, deviceId);
+      if (previous?.batchSequence === batchSequence && previous.contentHash === contentHash) {
+        return JSON.parse(previous.resultsJson) as OpResult[];
+      }
+      if (previous && batchSequence <= previous.batchSequence) {
+        throw new ApiError('batch_sequence_used', `batchSequence ${batchSequence} is already used`);
+      }
+      const output = await applyBatch(reader, ops, { deviceId, now, latestVersion, createId });
+      await saveOutput(output);
+      const resultsJson = JSON.stringify(output.results);
+      await records.saveBatch({ userId, deviceId, batchSequence, contentHash, resultsJson });
+      return output.results;
+    },
+  );
+  return { results, databaseGeneration };
+}
