@@ -1,0 +1,203 @@
+import { randomUUID } from 'node:crypto';
+import { seedWorkspace } from '../../dev/seedWorkspace';
+import { createMemoryStorage, openTestDatabase } from '../../tests/support/memory-storage';
+import type { Database } from './database';
+import formatVersion1 from './fixtures/format-1.json';
+import { UnsupportedFormatError } from './openDatabase';
+import { buildNote, buildSection } from './recordFactories';
+import { isLive, selectNoteIndex } from './selectors';
+
+async function createSeededStorage(bodies = ['First', 'Second']) {
+  const storage = createMemoryStorage();
+  const notes = bodies.map((body) => ({ sections: [body] }));
+  await seedWorkspace(
+    storage,
+    { tabs: [{ name: 'Work', notes }], deviceValues: { mode: 1 } },
+    randomUUID,
+  );
+  return storage;
+}
+
+function listNoteIds(database: Database) {
+  const state = database.getState();
+  return state.tabs.flatMap((tab) => selectNoteIndex(state, tab.id).live.map(({ id }) => id));
+}
+
+async function readBodies(database: Database) {
+  const contents = await database.readContents(listNoteIds(database));
+  return [...contents.values()].flatMap(({ sections }) =>
+    sections.filter(isLive).map(({ body }) => body),
+  );
+}
+
+async function editFirstBody(database: Database, body: string) {
+  const noteId = listNoteIds(database)[0]!;
+  await database.loadContents([noteId]);
+  const section = database.getState().contents.get(noteId)!.sections[0]!;
+  return { written: database.commitChanges({ sections: [{ ...section, body }] }) };
+}
+
+function createJournal() {
+  let serialized: string | null = null;
+  return {
+    read: () => serialized,
+    write: (value: string) => void (serialized = value),
+    clear: () => void (serialized = null),
+  };
+}
+
+const waitForTimers = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+test('a store of format version 1 opens whole', async () => {
+  const database = await openTestDatabase({ storage: createMemoryStorage(formatVersion1) });
+  expect(database.getState().tabs.map(({ name }) => name)).toEqual(['Website', '京都']);
+  expect(await readBodies(database)).toEqual(['Fix bug', 'Be brief', 'Plan three days']);
+  expect(database.getDeviceValue('entitlement')).toMatchObject({ plan: 'proLocal' });
+  expect(database.status.getState().quarantinedCount).toBe(0);
+});
+
+test('a newer format and a failed read reject, and write nothing', async () => {
+  const storage = await createSeededStorage();
+  storage.writtenKeys.length = 0;
+  storage.readError = new Error('disk I/O error');
+  await expect(openTestDatabase({ storage })).rejects.toThrow('disk I/O error');
+  storage.readError = null;
+  storage.entries.set('formatVersion', '2');
+  await expect(openTestDatabase({ storage })).rejects.toThrow(UnsupportedFormatError);
+  expect(storage.writtenKeys).toEqual([]);
+});
+
+test('a failed write keeps the change, reports the error and is retried', async () => {
+  const storage = await createSeededStorage();
+  const database = await openTestDatabase({ storage });
+  storage.writeError = new Error('database or disk is full');
+  const { written } = await editFirstBody(database, 'Edited');
+  await waitForTimers();
+  expect(database.status.getState()).toMatchObject({
+    writeError: storage.writeError,
+    hasUnwrittenChanges: true,
+  });
+  expect(await readBodies(database)).toEqual(['Edited', 'Second']);
+
+  storage.writeError = null;
+  await written;
+  expect(database.status.getState()).toMatchObject({
+    writeError: null,
+    hasUnwrittenChanges: false,
+  });
+  expect(await readBodies(await openTestDatabase({ storage }))).toEqual(['Edited', 'Second']);
+});
+
+test('the journal restores an unwritten change, and never overwrites a later one', async () => {
+  const storage = await createSeededStorage();
+  const journal = createJournal();
+  const first = await openTestDatabase({ storage, journal });
+  storage.writeError = new Error('The window is closing');
+  await editFirstBody(first, 'Unsaved');
+  first.saveJournal();
+  first.close();
+  const outdatedJournal = journal.read()!;
+
+  storage.writeError = null;
+  const second = await openTestDatabase({ storage, journal });
+  expect(await readBodies(second)).toEqual(['Unsaved', 'Second']);
+  await (
+    await editFirstBody(second, 'Later')
+  ).written;
+  expect(journal.read()).toBeNull();
+
+  journal.write(outdatedJournal);
+  expect(await readBodies(await openTestDatabase({ storage, journal }))).toEqual([
+    'Later',
+    'Second',
+  ]);
+});
+
+describe.each(['{"id":', '42', 'null'])('the unreadable value %s', (damagedValue) => {
+  test.each([
+    ['tabIndex', ['First', 'Second']],
+    ['deviceValueIndex', ['First', 'Second']],
+    ['tab:', ['First', 'Second']],
+    ['noteIndex:', ['First', 'Second']],
+    ['note:', ['First', 'Second']],
+    ['summary:', ['First', 'Second']],
+    ['section:', ['Second']],
+  ])('at %s is quarantined once, and all other text opens', async (prefix, expected) => {
+    const storage = await createSeededStorage();
+    const key = [...storage.entries.keys()].find((candidate) => candidate.startsWith(prefix))!;
+    storage.entries.set(key, damagedValue);
+    for (const quarantinedCount of [1, 0]) {
+      const database = await openTestDatabase({ storage });
+      expect(await readBodies(database)).toEqual(expected);
+      await database.waitForWrites();
+      expect(database.getDeviceValue('mode')).toBe(1);
+      expect(database.status.getState()).toMatchObject({ quarantinedCount });
+    }
+    expect(JSON.parse(storage.entries.get(`quarantine:${key}`)!)).toBe(damagedValue);
+  });
+});
+
+test('a draft is stored whole by the first commit that touches it', async () => {
+  const storage = await createSeededStorage([]);
+  const database = await openTestDatabase({ storage });
+  const note = buildNote({ id: 'draft', tabId: database.getState().tabs[0]!.id, position: 1 }, 0);
+  database.addDraftNote(note, [
+    buildSection({ id: 'context', noteId: note.id, position: 1, body: 'Context' }, 0),
+  ]);
+  await database.waitForWrites();
+  expect(await readBodies(await openTestDatabase({ storage }))).toEqual([]);
+  await database.commitChanges({ notes: [{ ...note, title: 'Title' }] });
+  expect(await readBodies(await openTestDatabase({ storage }))).toEqual(['Context']);
+});
+
+test('a commit for a note that is not loaded throws and changes nothing', async () => {
+  const database = await openTestDatabase({ storage: await createSeededStorage() });
+  const noteId = listNoteIds(database)[0]!;
+  const changes = { sections: [buildSection({ id: 'added', noteId, position: 1 }, 0)] };
+  expect(() => database.commitChanges(changes)).toThrow(`loadNotes for noteId ${noteId}`);
+  await database.loadNotes([noteId]);
+  expect(() => database.commitChanges(changes)).toThrow(`loadContents for noteId ${noteId}`);
+  expect(await readBodies(database)).toEqual(['First', 'Second']);
+});
+
+test('purging a note leaves none of its keys or text', async () => {
+  const storage = await createSeededStorage();
+  const database = await openTestDatabase({ storage });
+  const noteId = listNoteIds(database)[0]!;
+  await database.loadContents([noteId]);
+  await database.commitChanges({ purged: { notes: [database.getState().notes.get(noteId)!] } });
+  expect(JSON.stringify([...storage.entries])).not.toMatch(new RegExp(`${noteId}|First`));
+  expect(await readBodies(await openTestDatabase({ storage }))).toEqual(['Second']);
+});
+
+test('a tab of 12,000 notes keeps its order with every value under 1 MB', async () => {
+  const bodies = Array.from({ length: 12_000 }, (_, index) => `${index}`);
+  const storage = await createSeededStorage(bodies);
+  expect([...storage.entries.values()].filter(({ length }) => length > 1_000_000)).toEqual([]);
+  expect((await readBodies(await openTestDatabase({ storage }))).join()).toBe(bodies.join());
+});
+
+test('regression 8: 30 MB of text opens after a restart, through a bounded cache', async () => {
+  const bodies = Array.from({ length: 300 }, (_, index) => `${index}\n`.padEnd(100_000, 'text\n'));
+  const storage = await createSeededStorage(bodies);
+  const database = await openTestDatabase({ storage });
+  storage.writeError = new Error('database or disk is full');
+  await editFirstBody(database, (bodies[0] = 'Evicted before it is written'));
+  const noteIds = listNoteIds(database);
+  await database.loadContents(noteIds);
+  expect(database.getState().contents.size).toBe(300);
+  await waitForTimers();
+  expect(database.getState().contents.size).toBe(80);
+  expect((await readBodies(database)).filter((body, index) => body === bodies[index])).toHaveLength(
+    300,
+  );
+  database.close();
+});
+
+test('regression 6: a preview line never ends inside an emoji', async () => {
+  const database = await openTestDatabase({
+    storage: await createSeededStorage([`${'a'.repeat(118)}👩‍👩‍👧`]),
+  });
+  await readBodies(database);
+  expect([...database.getState().summaries.values()][0]?.previewLines).toEqual(['a'.repeat(118)]);
+});

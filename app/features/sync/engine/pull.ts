@@ -1,0 +1,69 @@
+import type { PulledRecord, PullResponse, SyncVersion } from '../../../../contract/sync-protocol';
+import { throwIfAborted } from './errors';
+import { storePulledRecords } from './storePulledRecords';
+import type { SyncContext } from './types';
+
+/** Limits of one transaction. Input events run between transactions. */
+const MAX_SLICE_RECORD_COUNT = 150;
+const MAX_SLICE_BODY_LENGTH = 150_000;
+
+function splitIntoSlices(records: PulledRecord[]): PulledRecord[][] {
+  const slices: PulledRecord[][] = [];
+  let bodyLength = 0;
+  for (const pulled of records) {
+    const slice = slices.at(-1);
+    if (slice && slice.length < MAX_SLICE_RECORD_COUNT && bodyLength < MAX_SLICE_BODY_LENGTH) {
+      slice.push(pulled);
+    } else {
+      slices.push([pulled]);
+      bodyLength = 0;
+    }
+    if (pulled.entity === 'section') bodyLength += pulled.record?.body.length ?? 0;
+  }
+  return slices;
+}
+
+/** `onProgress` receives the completed fraction before each further page. */
+export async function pullChanges(
+  context: SyncContext,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  const { database, queue, transport, signal } = context;
+
+  async function fetchPage(since: SyncVersion, skipCount = false): Promise<PullResponse> {
+    const databaseGeneration = queue.state.databaseGeneration ?? undefined;
+    const page = await transport.pull({ since, databaseGeneration, skipCount }, signal);
+    throwIfAborted(signal);
+    queue.updateState({ databaseGeneration: page.databaseGeneration });
+    return page;
+  }
+
+  throwIfAborted(signal);
+  let nextPage: Promise<PullResponse> | null = fetchPage(queue.state.lastPulledAt);
+  let storedCount = 0;
+  let totalCount = 0;
+  while (nextPage) {
+    const page: PullResponse = await nextPage;
+    // The next page downloads while this one is stored; the loop then rethrows its failure.
+    nextPage = page.hasMore ? fetchPage(page.nextCursor, true) : null;
+    nextPage?.catch(() => undefined);
+    for (const slice of splitIntoSlices(page.records)) {
+      if (storedCount > 0) await context.waitForInputPause?.();
+      await storePulledRecords(context, slice);
+      storedCount += slice.length;
+    }
+    totalCount ||= storedCount + page.remainingCount;
+    if (page.hasMore) onProgress(Math.min(1, storedCount / totalCount));
+  }
+
+  throwIfAborted(signal);
+  // No tombstone has removed the op, so a note has brought its tab back since the rejection.
+  for (const { failureCode, ...op } of queue.listOps().filter(({ entity }) => entity === 'tab')) {
+    if (failureCode === 'record_purged') queue.storeOp(op);
+  }
+
+  // A pending op or unsaved input can hide a pulled value, which a delete must not count as seen.
+  if (queue.state.baseVersion === queue.state.lastPulledAt) return;
+  database.flushInput();
+  if (queue.listOps().length === 0) queue.updateState({ baseVersion: queue.state.lastPulledAt });
+}

@@ -1,0 +1,122 @@
+export const settingsStrings = {
+  settings: {
+    appearance: 'Appearance',
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    textSize: 'Text size',
+    textSizes: { small: 'Small', medium: 'Medium', large: 'Large', extraLarge: 'Largest' },
+    textSizeGlyph: 'Aa',
+    font: 'Prompt font',
+    fonts: { standard: 'Standard', monospace: 'Monospace' },
+    sampleHeading: 'Sample',
+    sampleBody: 'Explain this error in plain words.\nThen suggest the smallest fix.',
+    notes: 'Your notes',
+    recentlyDeleted: 'Recently deleted',
+    shortcuts: 'Keyboard shortcuts',
+    shortcutsAnywhere: 'While you write',
+    shortcutsInStrip: 'On the tab strip',
+    stripMove: 'Move between tabs',
+    stripRename: 'Rename the tab',
+    privacy: 'Privacy',
+    version: 'Version',
+    import: 'Import',
+    importDetail: 'A Softreturn export, or .txt and .md files',
+    export: 'Export',
+    exportDetail: 'All tabs as a ZIP of Markdown files',
+  },
+  desktop: {
+    install: 'Install',
+    installDetail: 'Open Softreturn in its own window, even offline',
+    installTitle: 'Install Softreturn',
+    installSteps: {
+      chromiumMenu:
+        'Choose the install icon in the address bar, or “Install” in the browser’s menu. If it says “Open in app”, Softreturn is already installed. A private window can’t install apps.',
+      safariDock:
+        'In Safari’s File menu, choose “Add to Dock”, then “Add”.\n\nThe Dock app keeps its own notes. To bring these along, export them here and import them there, or sign in to sync.',
+      homeScreen:
+        'Tap the browser’s Share button, then “Add to Home Screen”.\n\nThe Home Screen app keeps its own notes. To bring these along, export them here and import them there, or sign in to sync.',
+      otherBrowser:
+        'To install Softreturn, open this page in Chrome, Edge or Safari. It also works offline in this browser, without installing.',
+    },
+    updateReady: 'An update is ready',
+    restart: 'Restart',
+    restartToUpdate: 'Restart to update',
+    restartToUpdateDetail: 'Your text is saved first',
+    updatePostponed: 'The update will wait',
+    updatePostponedDetail: 'Some text isn’t saved yet. Restart from Settings once it is.',
+  },
+  importExport: {
+    dropHere: 'Drop to import',
+    loadFailed: 'Import and export didn’t load',
+    importing: 'Importing',
+    exporting: 'Exporting',
+    preparing: 'Getting ready…',
+    progress_one: '{{processedCount, number}} of {{count, number}} note',
+    progress_other: '{{processedCount, number}} of {{count, number}} notes',
+    done: 'Done',
+    tabCount_one: '{{count, number}} tab',
+    tabCount_other: '{{count, number}} tabs',
+    newTabCount_one: '{{count, number}} new tab',
+    newTabCount_other: '{{count, number}} new tabs',
+    attachmentCount_one: '{{count, number}} attachment',
+    attachmentCount_other: '{{count, number}} attachments',
+    duplicateCount_one: '{{count, number}} identical note skipped',
+    duplicateCount_other: '{{count, number}} identical notes skipped',
+    skippedCount_one: '{{count, number}} file skipped',
+    skippedCount_other: '{{count, number}} files skipped',
+    moreFiles: 'and {{count, number}} more',
+    exportFinished: 'Export finished',
+    exportReady: 'Export ready',
+    saveOrSend: 'Save or send',
+    shareFailed: 'Couldn’t open the share sheet. Try again.',
+    exportFailed: 'Couldn’t export',
+    exportFailures: {
+      overLimit:
+        'One export holds up to 65,000 files and 4 GB. Export one tab at a time, from each tab’s menu.',
+      storageFull: 'This device’s storage is full. Free some space and try again.',
+      failed: 'This device’s storage isn’t responding. Your notes are unchanged. Try again.',
+    },
+    importFinished: 'Import finished',
+    nothingImported: 'Nothing imported',
+    noNotesFound: 'This ZIP holds no .txt or .md files.',
+    importStopped: 'Import stopped',
+    importStops: {
+      cancelled: 'Import the same files again to get the rest. Nothing will be added twice.',
+      storageFull:
+        'This device’s storage is full. Free some space, then import the same files again. Nothing will be added twice.',
+      failed:
+        'Some notes couldn’t be saved. Import the same files again. Nothing will be added twice.',
+    },
+    tabLimitTitle: 'Free includes one tab',
+    tabLimitMessage_one:
+      'This import needs a new tab. You can put its notes into “{{name}}” instead.',
+    tabLimitMessage_other:
+      'This import needs {{count, number}} new tabs. You can put their notes into “{{name}}” instead.',
+    useCurrentTab: 'Import into this tab',
+    seePlans: 'See plans',
+    problems: {
+      damagedArchive: 'This ZIP is damaged or incomplete. Download or export it again.',
+      encryptedArchive: 'This ZIP has a password. Unzip it first, then import its files.',
+      unsupportedCompression:
+        'This ZIP is compressed in a way that Softreturn can’t read. Unzip it first, then import its files.',
+      unsafePath: 'This ZIP has a file path that leads outside the archive, so it wasn’t opened.',
+      tooManyEntries: 'This ZIP holds more than 65,000 files. Split it into smaller ones.',
+      archiveTooLarge: 'This ZIP unpacks to more than 4 GB. Split it into smaller ones.',
+      unknownVersion:
+        'This export comes from a newer version of Softreturn. Update the app, then import it again.',
+      damagedManifest: 'The export’s list of contents is damaged. Export it again.',
+      damagedFile:
+        'Damaged inside the ZIP, so its note was left out. Download or export the ZIP again.',
+      missingFile: 'Listed in the export, but missing from the ZIP.',
+      unreadableFile: 'Couldn’t be read from this device. Try again.',
+      unsupportedType:
+        'Only .txt and .md files can be imported, on their own or in a ZIP. To import a folder, zip it first.',
+      notUtf8:
+        'Not saved as UTF-8 text. Open it in a text editor, save it with UTF-8 encoding and import it again.',
+      emptyFile: 'Empty, so there is nothing to import.',
+      textTooLong: 'Longer than 2,000,000 characters. Split it into smaller files.',
+      attachmentTooLarge: 'File too large (max 20 MB)',
+      notDownloaded: 'Not on this device yet. Export again once sync has downloaded it.',
+    },
+  },
+} as const;

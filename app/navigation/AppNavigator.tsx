@@ -1,0 +1,78 @@
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { useMemo, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { closeMenus } from '../components/dialog/dialogStore';
+import { useIsWideLayout } from '../design/layout';
+import { useTheme } from '../design/theme';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { createLinkingOptions } from './linking';
+import { navigationRef } from './navigationRef';
+import { ROUTES } from './routes';
+import type { RouteParams } from './routeTypes';
+
+const Stack = createStackNavigator<RouteParams>();
+
+const SCREEN_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  // Without a bounded card a list has no viewport and mounts every row.
+  cardStyle: { flex: 1 },
+};
+
+const PRESENTATION_OPTIONS = {
+  // A phone gives the screen below an unanimated one display: none, which discards scroll offsets.
+  main: { animation: Platform.OS === 'web' ? 'none' : 'fade', gestureEnabled: false },
+  page: {},
+  modal: { animation: Platform.OS === 'web' ? 'none' : 'slide_from_bottom', gestureEnabled: false },
+  panel: { animation: 'none', presentation: 'transparentModal', gestureEnabled: false },
+} satisfies Record<string, StackNavigationOptions>;
+
+/** The stack hides a covered screen from screen readers but leaves it in the keyboard's tab order. */
+function InertWhenCovered({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View className="flex-1" inert={!useIsFocused()}>
+      {children}
+    </View>
+  );
+}
+
+export function AppNavigator(): ReactNode {
+  const { apiBaseUrl } = useRuntime().services;
+  const { colors, colorScheme } = useTheme();
+  const isWide = useIsWideLayout();
+  const linking = useMemo(() => createLinkingOptions(apiBaseUrl), [apiBaseUrl]);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: { ...colors, card: colors.background, notification: colors.danger },
+    }),
+    [colors, colorScheme],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      onStateChange={closeMenus}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ children }) => <InertWhenCovered>{children}</InertWhenCovered>}
+      >
+        {ROUTES.map(([name, { component, presentation }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={
+              PRESENTATION_OPTIONS[isWide && presentation === 'modal' ? 'panel' : presentation]
+            }
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

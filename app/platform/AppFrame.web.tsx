@@ -1,0 +1,17 @@
+import '../design/browser.css';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useTheme } from '../design/theme';
+
+/** The window dimensions are those of the visual viewport, which excludes an on-screen keyboard. */
+export function AppFrame({ children }: { children: ReactNode }): ReactNode {
+  const { height } = useWindowDimensions();
+  const { colorScheme, colors } = useTheme();
+  useLayoutEffect(() => {
+    document.documentElement.style.colorScheme = colorScheme;
+    for (const meta of document.querySelectorAll('meta[name="theme-color"]')) {
+      meta.setAttribute('content', colors.background);
+    }
+  }, [colorScheme, colors]);
+  return <View style={{ flex: 1, maxHeight: height }}>{children}</View>;
+}

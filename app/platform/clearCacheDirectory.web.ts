@@ -1,0 +1,2 @@
+/** A browser keeps no copy of an exported, shared or picked file. */
+export async function clearCacheDirectory(): Promise<void> {}

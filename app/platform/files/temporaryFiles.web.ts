@@ -1,0 +1,2 @@
+/** A browser holds temporary files as blobs, which end with the page. */
+export function deleteTemporaryFiles(): void {}

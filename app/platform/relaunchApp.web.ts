@@ -1,0 +1,4 @@
+export async function relaunchApp(): Promise<void> {
+  history.replaceState(null, '', '/');
+  location.reload();
+}

@@ -1,0 +1,12 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { NoteEditor } from '../../../features/editor/NoteEditor';
+import { EditorField } from './EditorField';
+
+export const TitleBlock = memo(function TitleBlock({ editor }: { editor: NoteEditor }): ReactNode {
+  return (
+    <View className="px-4">
+      <EditorField editor={editor} recordId={editor.noteId} name="title" />
+    </View>
+  );
+});

@@ -1,0 +1,14 @@
+import { useState } from 'react';
+import type { ViewProps } from 'react-native';
+
+/** Returns whether a mouse is over a view, and the props for that view. */
+export function useIsHovered(): [boolean, ViewProps] {
+  const [isHovered, setIsHovered] = useState(false);
+  return [
+    isHovered,
+    {
+      onPointerEnter: ({ nativeEvent }) => setIsHovered(nativeEvent.pointerType === 'mouse'),
+      onPointerLeave: () => setIsHovered(false),
+    },
+  ];
+}

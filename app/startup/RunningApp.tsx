@@ -1,0 +1,37 @@
+import { useEffect, type ReactNode } from 'react';
+import { DialogHost } from '../components/dialog/DialogHost';
+import { ToastHost } from '../components/toast/ToastHost';
+import { ThemeProvider } from '../design/theme';
+import { reportReadError } from '../features/notes/openNote';
+import { preloadNotes } from '../features/notes/preloadNotes';
+import { TEXT_SCALES, useSetting } from '../features/settings/settingsStore';
+import { purgeExpiredItems } from '../features/trash/purge';
+import { AppNavigator } from '../navigation/AppNavigator';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { waitForIdleAfterFrame } from '../runtime/waitForIdle';
+import { ThemedRoot } from './ThemedRoot';
+
+export function RunningApp({ children }: { children?: ReactNode }): ReactNode {
+  const runtime = useRuntime();
+  useEffect(() => {
+    void waitForIdleAfterFrame().then(async () => {
+      if (runtime.signal.aborted) return;
+      preloadNotes(runtime)
+        .then(() => purgeExpiredItems(runtime))
+        .catch(reportReadError);
+      (await import('./backgroundTasks')).startBackgroundTasks(runtime);
+    });
+  }, [runtime]);
+
+  return (
+    <ThemeProvider preference={useSetting('theme')} textScale={TEXT_SCALES[useSetting('textSize')]}>
+      <ThemedRoot>
+        <DialogHost>
+          <AppNavigator />
+          {children}
+          <ToastHost />
+        </DialogHost>
+      </ThemedRoot>
+    </ThemeProvider>
+  );
+}

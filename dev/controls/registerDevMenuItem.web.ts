@@ -1,0 +1,2 @@
+/** A browser has no development menu. */
+export function registerDevMenuItem(): void {}
