@@ -1,0 +1,236 @@
+import { chromium, type Page } from '@playwright/test';
+import { cpSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { buildServiceWorker } from '../scripts/build-service-worker';
+import {
+  expectNoAxeViolations,
+  getButton,
+  getField,
+  getToast,
+  openApp,
+  openNewNote,
+  readClipboard,
+} from './support/app';
+import { startBackend } from './support/backend';
+import { findChromiumPath } from './support/chromium';
+import { expectBodies, getEditorStatus } from './support/editor';
+import { test as base, DESKTOP, expect } from './support/fixtures';
+import { downloadExport, getDialog } from './support/import-export';
+
+const SCAN_FIXTURE = path.join(__dirname, '../tests/fixtures/scan/clean-page');
+const SECOND_BUILD_SCRIPT = `index-${'2'.repeat(32)}.js`;
+
+/** Serves a private copy of the production build with the real server's headers. */
+const test = base.extend<{ site: { url: string; directory: string; stop(): Promise<void> } }>({
+  site: async ({ playwright: _playwright }, provide, testInfo) => {
+    const directory = testInfo.outputPath('web');
+    cpSync(path.join(__dirname, '../dist/web'), directory, {
+      recursive: true,
+      filter: (source) => !source.endsWith('.br'),
+    });
+    const backend = await startBackend({ storage: 'memory', webDirectory: directory });
+    let stopped: Promise<void> | undefined;
+    const stop = () => (stopped ??= backend.stop());
+    await provide({ url: backend.url, directory, stop });
+    await stop();
+    rmSync(directory, { recursive: true });
+  },
+  baseURL: ({ site }, provide) => provide(site.url),
+});
+
+test.use(DESKTOP);
+
+async function openCachedApp(page: Page) {
+  await openApp(page);
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 60_000 })
+    .toBe('activated');
+}
+
+/** Replaces the served build with one whose entry script has another name, as a new build's has. */
+async function deploySecondBuild(page: Page, directory: string) {
+  const indexPath = path.join(directory, 'index.html');
+  const html = readFileSync(indexPath, 'utf8');
+  const [, scriptDirectory, scriptName] = /src="([^"]+\/)(index-\w+\.js)"/.exec(html)!;
+  renameSync(
+    path.join(directory, scriptDirectory!, scriptName!),
+    path.join(directory, scriptDirectory!, SECOND_BUILD_SCRIPT),
+  );
+  writeFileSync(indexPath, html.replaceAll(scriptName!, SECOND_BUILD_SCRIPT));
+  await buildServiceWorker(directory);
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await expect(getToast(page)).toContainText('An update is ready');
+}
+
+function getSecondBuildScript(page: Page) {
+  return page.locator(`script[src$="${SECOND_BUILD_SCRIPT}"]`);
+}
+
+async function scanFixture(page: Page) {
+  await getButton(page, 'Scan Text').click();
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose image').click();
+  await (await chooser).setFiles(`${SCAN_FIXTURE}.png`);
+  const expectedStart = readFileSync(`${SCAN_FIXTURE}.txt`, 'utf8').match(/^[\w ]+/)![0];
+  await expect(getField(page, 'Recognised text')).toHaveValue(new RegExp(`^${expectedStart}`), {
+    timeout: 60_000,
+  });
+}
+
+test('the production build has no installability error, and Settings opens the install prompt', async ({
+  site,
+}) => {
+  // An incognito context is never installable.
+  const context = await chromium.launchPersistentContext('', {
+    executablePath: findChromiumPath(),
+  });
+  try {
+    const page = await context.newPage();
+    // The browser's own dialog cannot be driven, so the real event's prompt() only records the call.
+    await page.addInitScript(() =>
+      window.addEventListener('beforeinstallprompt', (event) => {
+        document.body.dataset.installPrompt = 'offered';
+        Object.assign(event, {
+          prompt: async () => (document.body.dataset.installPrompt = 'shown'),
+        });
+      }),
+    );
+    await page.goto(`${site.url}/settings`);
+    const session = await context.newCDPSession(page);
+    expect((await session.send('Page.getAppManifest')).errors).toEqual([]);
+    expect((await session.send('Page.getInstallabilityErrors')).installabilityErrors).toEqual([]);
+
+    await expect(page.locator('body')).toHaveAttribute('data-install-prompt', 'offered');
+    await getButton(page, /^Install /).click();
+    await expect(page.locator('body')).toHaveAttribute('data-install-prompt', 'shown');
+    await page.evaluate(() => window.dispatchEvent(new Event('appinstalled')));
+    await expect(getButton(page, /^Install /)).toHaveCount(0);
+  } finally {
+    await context.close();
+  }
+});
+
+test('without a network the app restarts, edits, copies, scans and exports', async ({
+  page,
+  context,
+  site,
+}) => {
+  test.slow();
+  await openCachedApp(page);
+  await openNewNote(page);
+  await page.keyboard.type('Online');
+  await scanFixture(page);
+
+  await site.stop();
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+  await context.setOffline(true);
+  await page.goto('/');
+  await expectBodies(page, ['Online']);
+  await getField(page, 'Section text').fill('Offline');
+  await getButton(page, 'Copy').last().click();
+  await expect(getToast(page)).toContainText('Prompt copied');
+  expect(await readClipboard(page)).toBe('Offline');
+  await scanFixture(page);
+
+  await page.goto('/settings');
+  await downloadExport(page);
+  await expect(getDialog(page, 'Export finished')).toContainText('1 note');
+});
+
+test('a second build waits for the writer, then replaces the first with unsaved text kept', async ({
+  page,
+  site,
+}) => {
+  await openCachedApp(page);
+  await openNewNote(page);
+  await expect(getToast(page)).toBeEmpty();
+  await page.keyboard.type('Before');
+  await deploySecondBuild(page, site.directory);
+  await page.keyboard.type(', during');
+  await expect(getSecondBuildScript(page)).toHaveCount(0);
+
+  // One task types and restarts, so no autosave can run in between.
+  await getButton(page, 'Restart').evaluate((button: HTMLElement) => {
+    document.execCommand('insertText', false, ', unsaved');
+    button.click();
+  });
+  await expect(getSecondBuildScript(page)).toHaveCount(1);
+  await expectBodies(page, ['Before, during, unsaved']);
+});
+
+test('an update does not restart the app while text cannot be stored', async ({ page, site }) => {
+  await openCachedApp(page);
+  await openNewNote(page);
+  const restoreWrites = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The quota is exceeded', 'QuotaExceededError');
+    };
+    return () => void (IDBObjectStore.prototype.put = put);
+  });
+  await page.keyboard.type('Not stored yet');
+  await deploySecondBuild(page, site.directory);
+  await getButton(page, 'Restart').click();
+  await expect(getToast(page)).toContainText('The update will wait');
+  await expect(getEditorStatus(page)).toContainText('Not saved');
+  await expect(getSecondBuildScript(page)).toHaveCount(0);
+
+  await restoreWrites.evaluate((restore) => restore());
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^Restart to update/).click();
+  await expect(getSecondBuildScript(page)).toHaveCount(1);
+  await getButton(page, 'Write').click();
+  await expectBodies(page, ['Not stored yet']);
+});
+
+test('the page has the theme’s colour before the app loads', async ({ page }) => {
+  await openApp(page);
+  await page.addInitScript(() =>
+    // This state precedes deferred scripts, such as the app's.
+    document.addEventListener(
+      'readystatechange',
+      () => (document.body.dataset.initialColor = getComputedStyle(document.body).backgroundColor),
+      { once: true },
+    ),
+  );
+  for (const [theme, colorScheme, expected] of [
+    ['Dark', 'light', 'rgb(26, 26, 26)'],
+    ['System', 'dark', 'rgb(26, 26, 26)'],
+    ['Light', 'dark', 'rgb(255, 255, 255)'],
+  ] as const) {
+    await getButton(page, 'Settings').click();
+    await page.getByRole('radio', { name: theme }).click();
+    await expect
+      .poll(() => page.evaluate(() => localStorage.getItem('softreturn:theme')))
+      .toBe(theme.toLowerCase());
+    await page.emulateMedia({ colorScheme });
+    await page.reload();
+    await expect(page.locator('body')).toHaveAttribute('data-initial-color', expected);
+  }
+});
+
+test('the first note requests persistent storage', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () =>
+      Boolean((document.body.dataset.persistence = 'requested'));
+  });
+  await openCachedApp(page);
+  await openNewNote(page);
+  await expect(page.locator('body')).not.toHaveAttribute('data-persistence');
+  await page.keyboard.type('Keep this');
+  await expect(page.locator('body')).toHaveAttribute('data-persistence', 'requested');
+});
+
+test.describe('with Safari’s user agent', () => {
+  test.use({
+    userAgent:
+      'Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.0 Safari/605.1.15',
+  });
+
+  test('Install explains Add to Dock', async ({ page }) => {
+    await openApp(page, undefined, '/settings');
+    await getButton(page, /^Install /).click();
+    await expect(getDialog(page, 'Install Softreturn')).toContainText('Add to Dock');
+    await expectNoAxeViolations(page);
+  });
+});

@@ -1,0 +1,29 @@
+import { createRandom } from '../../bench/support/generate-workspace';
+import { getButton, openApp } from '../support/app';
+import { DESKTOP, expect, test } from '../support/fixtures';
+import { generateMarkdownFiles, readStoredFiles, runImport, startImport } from './support/archives';
+
+test.use({ ...DESKTOP, serviceWorkers: 'block' });
+
+test('an import that fills the storage quota stops with the cause, and resumes without duplicates', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  const files = generateMarkdownFiles(createRandom(1), 'Work', { noteCount: 400, bodyLength: 800 });
+  const session = await context.newCDPSession(page);
+  await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL!, quotaSize: 1_000_000 });
+  await openApp(page);
+  await startImport(page, files);
+  const report = page.getByRole('dialog', { name: 'Import stopped' });
+  await expect(report).toContainText('storage is full');
+  const storedFiles = await readStoredFiles(page);
+  expect(storedFiles.length).toBeGreaterThan(0);
+  expect(storedFiles.length).toBeLessThan(files.length);
+  expect(files).toEqual(expect.arrayContaining(storedFiles));
+
+  await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL! });
+  await getButton(report, 'Done').click();
+  await runImport(page, files);
+  expect(await readStoredFiles(page)).toEqual(files.toSorted());
+});
