@@ -1,10 +1,11 @@
 import { compareByPosition } from '../../contract/positions';
 import type { RecordChange } from './changes';
-import { buildTabIndex, updateNoteIndex } from './noteIndex';
+import { groupBy } from './groupBy';
+import { buildTabIndex, countPages, replaceIndexEntries, writeChangedPages } from './noteIndex';
 import { buildNoteContent, buildNoteSummary } from './noteSummary';
+import { selectNoteIndex } from './selectors';
 import { EMPTY_CONTENT, type DatabaseState } from './state';
-import { buildKey, TAB_INDEX_KEY } from './storage';
-import type { Writes } from './writeQueue';
+import { buildKey, TAB_INDEX_KEY, type Writes } from './storage';
 
 function replaceRecords<T extends { id: string }>(
   records: readonly T[],
@@ -17,11 +18,13 @@ function replaceRecords<T extends { id: string }>(
   ];
 }
 
-function appendToGroup<T>(groups: Map<string, T[]>, key: string | undefined, item: T): void {
-  if (key === undefined) return;
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
+function applyTabChanges(state: DatabaseState, changes: RecordChange[], writes: Writes): void {
+  const tabChanges = changes.filter((change) => change.entity === 'tab');
+  if (tabChanges.length === 0) return;
+  state.tabs = replaceRecords(state.tabs, tabChanges).sort(compareByPosition);
+  if (tabChanges.some(({ previous, next }) => !previous || !next)) {
+    writes.set(TAB_INDEX_KEY, buildTabIndex(state));
+  }
 }
 
 function affectsNoteIndex({ previous, next }: RecordChange<'note'>): boolean {
@@ -32,43 +35,55 @@ function affectsNoteIndex({ previous, next }: RecordChange<'note'>): boolean {
   );
 }
 
-/** Mutates `state` and returns the writes that persist the records, indexes and summaries. */
-export function applyRecordChanges(state: DatabaseState, changes: RecordChange[]): Writes {
-  const writes: Writes = new Map();
-  const tabChanges: RecordChange<'tab'>[] = [];
-  const noteChangesByTabId = new Map<string, RecordChange<'note'>[]>();
-  const childChangesByNoteId = new Map<string, RecordChange<'section' | 'attachment'>[]>();
-
-  for (const change of changes) {
-    writes.set(buildKey(change.entity, change.id), change.next);
-    if (change.entity === 'tab') {
-      tabChanges.push(change);
-    } else if (change.entity === 'note') {
-      if (state.draftNoteIds.delete(change.id)) state.contents.set(change.id, EMPTY_CONTENT);
-      if (change.next) state.notes.set(change.id, change.next);
-      else state.notes.delete(change.id);
-      if (!state.summaries.has(change.id)) {
-        state.summaries.set(change.id, buildNoteSummary(EMPTY_CONTENT));
-      }
-      if (!affectsNoteIndex(change)) continue;
-      for (const tabId of new Set([change.previous?.tabId, change.next?.tabId])) {
-        appendToGroup(noteChangesByTabId, tabId, change);
-      }
-    } else {
-      appendToGroup(childChangesByNoteId, (change.next ?? change.previous)?.noteId, change);
-    }
+function updateNoteIndexes(
+  state: DatabaseState,
+  changes: RecordChange<'note'>[],
+  writes: Writes,
+): void {
+  const changedIds = new Set(changes.map(({ id }) => id));
+  const notesByTabId = groupBy(
+    changes.flatMap(({ next }) => next ?? []),
+    ({ tabId }) => tabId,
+  );
+  const previousTabIds = changes.flatMap(({ previous }) => previous?.tabId ?? []);
+  let hasPageCountChanged = false;
+  for (const tabId of new Set([...previousTabIds, ...notesByTabId.keys()])) {
+    const previous = selectNoteIndex(state, tabId);
+    const next = replaceIndexEntries(previous, changedIds, notesByTabId.get(tabId) ?? []);
+    state.noteIndexes.set(tabId, next);
+    writeChangedPages(writes, tabId, next, previous);
+    hasPageCountChanged ||= countPages(next) !== countPages(previous);
   }
+  if (hasPageCountChanged) writes.set(TAB_INDEX_KEY, buildTabIndex(state));
+}
 
-  for (const [noteId, childChanges] of childChangesByNoteId) {
+function applyNoteChanges(state: DatabaseState, changes: RecordChange[], writes: Writes): void {
+  const noteChanges = changes.filter((change) => change.entity === 'note');
+  for (const { id, next } of noteChanges) {
+    // The sections of a draft are among `changes`, as insertions.
+    if (state.draftNoteIds.delete(id)) state.contents.set(id, EMPTY_CONTENT);
+    if (next) state.notes.set(id, next);
+    else state.notes.delete(id);
+    if (!state.summaries.has(id)) state.summaries.set(id, buildNoteSummary(EMPTY_CONTENT));
+  }
+  updateNoteIndexes(state, noteChanges.filter(affectsNoteIndex), writes);
+}
+
+function applyContentChanges(state: DatabaseState, changes: RecordChange[], writes: Writes): void {
+  const changesByNoteId = groupBy(
+    changes.filter((change) => change.entity === 'section' || change.entity === 'attachment'),
+    ({ previous, next }) => (next ?? previous)?.noteId ?? '',
+  );
+  for (const [noteId, contentChanges] of changesByNoteId) {
     const { sections, attachments } = state.contents.get(noteId) ?? EMPTY_CONTENT;
     const content = buildNoteContent(
       replaceRecords(
         sections,
-        childChanges.filter((change) => change.entity === 'section'),
+        contentChanges.filter((change) => change.entity === 'section'),
       ),
       replaceRecords(
         attachments,
-        childChanges.filter((change) => change.entity === 'attachment'),
+        contentChanges.filter((change) => change.entity === 'attachment'),
       ),
     );
     const summary = buildNoteSummary(content);
@@ -77,17 +92,15 @@ export function applyRecordChanges(state: DatabaseState, changes: RecordChange[]
     const isEmpty = content.sections.length + content.attachments.length === 0;
     writes.set(buildKey('summary', noteId), isEmpty ? null : summary);
   }
+}
 
-  for (const [tabId, noteChanges] of noteChangesByTabId) {
-    const notes = noteChanges.flatMap(({ next }) => (next?.tabId === tabId ? [next] : []));
-    updateNoteIndex(state, writes, tabId, new Set(noteChanges.map(({ id }) => id)), notes);
-  }
-
-  if (tabChanges.length > 0) {
-    state.tabs = replaceRecords(state.tabs, tabChanges).sort(compareByPosition);
-  }
-  if (tabChanges.length + noteChangesByTabId.size > 0) {
-    writes.set(TAB_INDEX_KEY, buildTabIndex(state));
-  }
+/** Mutates `state` and returns the writes that persist the records, indexes and summaries. */
+export function applyRecordChanges(state: DatabaseState, changes: RecordChange[]): Writes {
+  const writes: Writes = new Map(
+    changes.map(({ entity, id, next }) => [buildKey(entity, id), next]),
+  );
+  applyTabChanges(state, changes, writes);
+  applyNoteChanges(state, changes, writes);
+  applyContentChanges(state, changes, writes);
   return writes;
 }

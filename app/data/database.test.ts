@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { seedWorkspace } from '../../dev/seedWorkspace';
 import { createMemoryStorage, openTestDatabase } from '../../tests/support/memory-storage';
@@ -6,6 +7,7 @@ import formatVersion1 from './fixtures/format-1.json';
 import { UnsupportedFormatError } from './openDatabase';
 import { buildNote, buildSection } from './recordFactories';
 import { isLive, selectNoteIndex } from './selectors';
+import { isStorageFullError } from './storage';
 
 async function createSeededStorage(bodies = ['First', 'Second']) {
   const storage = createMemoryStorage();
@@ -30,8 +32,7 @@ async function readBodies(database: Database) {
   );
 }
 
-async function editFirstBody(database: Database, body: string) {
-  const noteId = listNoteIds(database)[0]!;
+async function editFirstBody(database: Database, body: string, noteId = listNoteIds(database)[0]!) {
   await database.loadContents([noteId]);
   const section = database.getState().contents.get(noteId)!.sections[0]!;
   return { written: database.commitChanges({ sections: [{ ...section, body }] }) };
@@ -44,6 +45,20 @@ function createJournal() {
     write: (value: string) => void (serialized = value),
     clear: () => void (serialized = null),
   };
+}
+
+/** Returns uncommitted notes that go above every other note of the first tab. */
+function buildNewNotes(database: Database, bodies: string[]) {
+  const state = database.getState();
+  const tabId = state.tabs[0]!.id;
+  const topPosition = (selectNoteIndex(state, tabId).live[0]?.position ?? 0) - bodies.length;
+  const notes = bodies.map((_, index) =>
+    buildNote({ id: randomUUID(), tabId, position: topPosition + index }, 0),
+  );
+  const sections = notes.map(({ id }, index) =>
+    buildSection({ id: randomUUID(), noteId: id, position: 1, body: bodies[index]! }, 0),
+  );
+  return { notes, sections, attachments: [] };
 }
 
 const waitForTimers = () => new Promise((resolve) => setTimeout(resolve, 0));
@@ -87,6 +102,82 @@ test('a failed write keeps the change, reports the error and is retried', async 
   });
   expect(await readBodies(await openTestDatabase({ storage }))).toEqual(['Edited', 'Second']);
 });
+
+test.each([
+  ['database or disk is full (code 13 SQLITE_FULL)', true],
+  ['ENOSPC: wrote 1 of 2 bytes', true],
+  ['The file couldn’t be saved because there isn’t enough space.', true],
+  ['', true],
+  ['disk I/O error', false],
+])('isStorageFullError of "%s" is %s', (message, expected) => {
+  expect(isStorageFullError(new Error(message))).toBe(expected);
+});
+
+describe('notes that the storage has no space for', () => {
+  async function startOversizedInsertion() {
+    const storage = await createSeededStorage();
+    const { setMany } = storage;
+    storage.setMany = async (entries) => {
+      await waitForTimers();
+      if (JSON.stringify(entries).length > 2000) throw new Error('SQLITE_FULL');
+      await setMany(entries);
+    };
+    const database = await openTestDatabase({ storage });
+    await database.loadContents(listNoteIds(database));
+    const records = buildNewNotes(database, Array<string>(50).fill('Imported'));
+    const rejected = expect(database.insertNotesOrRollBack(records)).rejects.toThrow('SQLITE_FULL');
+    return { storage, database, records, rejected };
+  }
+
+  test('are rolled back, and an edit that was queued behind them is stored', async () => {
+    const { storage, database, rejected } = await startOversizedInsertion();
+    const { written } = await editFirstBody(database, 'Typed', listNoteIds(database).at(-2));
+    await Promise.all([rejected, written]);
+    expect(database.status.getState().writeError).toBeNull();
+    expect(await readBodies(database)).toEqual(['Typed', 'Second']);
+    expect(await readBodies(await openTestDatabase({ storage }))).toEqual(['Typed', 'Second']);
+  });
+
+  test('leave the index that a note queued behind them shares', async () => {
+    const { storage, database, rejected } = await startOversizedInsertion();
+    await Promise.resolve();
+    storage.setMany = async (entries) =>
+      Object.entries(entries).forEach(([key, value]) => storage.entries.set(key, value));
+    await Promise.all([rejected, database.commitChanges(buildNewNotes(database, ['Typed']))]);
+    const restarted = await openTestDatabase({ storage });
+    expect(listNoteIds(restarted)).toHaveLength(3);
+    expect(await readBodies(restarted)).toEqual(['Typed', 'First', 'Second']);
+  });
+
+  test('are never readable, so sync cannot send them', async () => {
+    const { database, records, rejected } = await startOversizedInsertion();
+    const noteId = records.notes[0]!.id;
+    await database.loadContents([noteId]);
+    expect(database.getState().contents.get(noteId)!.sections).toEqual([]);
+    await rejected;
+  });
+});
+
+test('an edit is stored even when an interceptor throws', async () => {
+  const storage = await createSeededStorage();
+  const database = await openTestDatabase({ storage });
+  database.addCommitInterceptor(() => {
+    throw new Error('Interceptor failed');
+  });
+  await expect(editFirstBody(database, 'Edited')).rejects.toThrow('Interceptor failed');
+  await database.waitForWrites();
+  expect(await readBodies(await openTestDatabase({ storage }))).toEqual(['Edited', 'Second']);
+});
+
+test.each(['{"sequence":', '{}'])(
+  'the unreadable journal %s does not prevent a start',
+  async (serialized) => {
+    const journal = createJournal();
+    journal.write(serialized);
+    const database = await openTestDatabase({ storage: await createSeededStorage(), journal });
+    expect(await readBodies(database)).toEqual(['First', 'Second']);
+  },
+);
 
 test('the journal restores an unwritten change, and never overwrites a later one', async () => {
   const storage = await createSeededStorage();
@@ -137,6 +228,34 @@ describe.each(['{"id":', '42', 'null'])('the unreadable value %s', (damagedValue
   });
 });
 
+test('findStoredIds includes a record that was quarantined in an earlier run', async () => {
+  const storage = await createSeededStorage();
+  const keys = [...storage.entries.keys()].filter((key) => key.startsWith('section:'));
+  storage.entries.set(keys[0]!, '{"id":');
+  const first = await openTestDatabase({ storage });
+  await readBodies(first);
+  await first.waitForWrites();
+  const ids = keys.map((key) => key.slice('section:'.length));
+  const second = await openTestDatabase({ storage });
+  expect(await second.findStoredIds('section', [...ids, 'absent'])).toEqual(new Set(ids));
+});
+
+test('opening an intact store takes two sequential round trips and writes nothing', async () => {
+  const storage = await createSeededStorage();
+  const { getMany } = storage;
+  let roundTripCount = 0;
+  storage.getMany = async (keys) => {
+    const precedingCount = roundTripCount;
+    await waitForTimers();
+    roundTripCount = precedingCount + 1;
+    return getMany(keys);
+  };
+  storage.writtenKeys.length = 0;
+  await (await openTestDatabase({ storage })).waitForWrites();
+  expect(roundTripCount).toBe(2);
+  expect(storage.writtenKeys).toEqual([]);
+});
+
 test('a draft is stored whole by the first commit that touches it', async () => {
   const storage = await createSeededStorage([]);
   const database = await openTestDatabase({ storage });
@@ -175,6 +294,58 @@ test('a tab of 12,000 notes keeps its order with every value under 1 MB', async 
   const storage = await createSeededStorage(bodies);
   expect([...storage.entries.values()].filter(({ length }) => length > 1_000_000)).toEqual([]);
   expect((await readBodies(await openTestDatabase({ storage }))).join()).toBe(bodies.join());
+});
+
+test('a note that is added to a tab of 2,500 rewrites one index page', async () => {
+  const storage = await createSeededStorage(Array<string>(2500).fill(''));
+  const database = await openTestDatabase({ storage });
+  storage.writtenKeys.length = 0;
+  await database.commitChanges(buildNewNotes(database, ['Added']));
+  expect(storage.writtenKeys.filter((key) => key.includes('Index'))).toEqual([
+    `noteIndex:${database.getState().tabs[0]!.id}:0`,
+  ]);
+});
+
+test('after any commits, an index that was stored with other page sizes reopens as it was', async () => {
+  const seeded = await createSeededStorage(Array<string>(1999).fill(''));
+  const [[tabId]] = JSON.parse(seeded.entries.get('tabIndex')!);
+  const pages = [0, 1].map((index) =>
+    JSON.parse(seeded.entries.get(`noteIndex:${tabId}:${index}`)!),
+  );
+  const entries = {
+    ...Object.fromEntries(seeded.entries),
+    tabIndex: JSON.stringify([[tabId, 1]]),
+    [`noteIndex:${tabId}:0`]: JSON.stringify({
+      ids: pages.flatMap(({ ids }) => ids),
+      positions: pages.flatMap(({ positions }) => positions),
+      liveCount: 1999,
+    }),
+    [`noteIndex:${tabId}:1`]: '',
+  };
+  const operation = fc.tuple(fc.constantFrom('add', 'delete', 'move', 'purge'), fc.nat(1990));
+  await fc.assert(
+    fc.asyncProperty(fc.array(operation, { minLength: 6, maxLength: 6 }), async (operations) => {
+      const storage = createMemoryStorage(entries);
+      const database = await openTestDatabase({ storage });
+      for (const [kind, index] of operations) {
+        const noteId = listNoteIds(database)[index]!;
+        await database.loadContents([noteId]);
+        const note = database.getState().notes.get(noteId)!;
+        const changesByKind = {
+          add: buildNewNotes(database, ['', '']),
+          delete: { notes: [{ ...note, deletedAt: 1 }] },
+          move: { notes: [{ ...note, position: note.position * 1.5 }] },
+          purge: { purged: { notes: [note] } },
+        };
+        await database.commitChanges(changesByKind[kind]);
+        const reopened = await openTestDatabase({ storage });
+        expect(JSON.stringify(selectNoteIndex(reopened.getState(), tabId))).toBe(
+          JSON.stringify(selectNoteIndex(database.getState(), tabId)),
+        );
+      }
+    }),
+    { seed: Number(process.env.SEED ?? 6), numRuns: Number(process.env.RUNS ?? 15) },
+  );
 });
 
 test('regression 8: 30 MB of text opens after a restart, through a bounded cache', async () => {

@@ -1,23 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { Note, Section, Timestamp } from '../../contract/records';
-import type { Changes, RecordChange, ValueChanges } from './changes';
+import type { Entity, Note, Section, Timestamp } from '../../contract/records';
+import type { CommitInterceptor, Committer } from './committer';
 import type { NoteLoader } from './noteCache';
 import type { DatabaseState, DatabaseStatus } from './state';
 
-/** `remote` marks changes that must not be queued for sync, such as pulled records. */
-export type ChangeOrigin = 'local' | 'remote';
-
-/**
- * Runs synchronously in each commit that changes a record, after the state is updated and before
- * subscribers are notified. The returned values join the commit's transaction. It must not commit.
- */
-export type CommitInterceptor = (
-  changes: readonly RecordChange[],
-  origin: ChangeOrigin,
-) => ValueChanges | undefined;
-
 /** The device's records: an in-memory view over key-value storage. */
-export interface Database extends NoteLoader {
+export interface Database extends NoteLoader, Committer {
   /** Always returns the same object; see `DatabaseState`. */
   getState(): DatabaseState;
   /** Calls `listener` after each change of a record and each load. Returns the unsubscribe function. */
@@ -26,19 +14,12 @@ export interface Database extends NoteLoader {
   getCurrentTime(): Timestamp;
   createId(): string;
 
-  /**
-   * The only way to change stored data. Updates the state synchronously and persists `changes` in
-   * one transaction, which later commits of the same synchronous run share. The promise resolves
-   * once they are stored and never rejects: a failed write is retried, and reported in `status`.
-   *
-   * Throws, changing nothing, unless each existing note that `changes` touches is loaded: by
-   * `loadNotes` for the note record, by `loadContents` for a section, an attachment or a purge.
-   */
-  commitChanges(changes: Changes, origin?: ChangeOrigin): Promise<void>;
   addCommitInterceptor(interceptor: CommitInterceptor): () => void;
   /** Adds a note to the state but to no index. The first commit that touches it stores it whole. */
   addDraftNote(note: Note, sections: Section[]): void;
 
+  /** Returns those of `ids` that have a record, even a quarantined one or one whose parent is missing. */
+  findStoredIds(entity: Entity, ids: string[]): Promise<Set<string>>;
   getDeviceValue<T>(name: string): T | undefined;
   readEntries<T>(names: string[]): Promise<Map<string, T>>;
   /** Lists every key of the storage, so it is slow; it may include names that were just removed. */

@@ -1,5 +1,5 @@
 import type { NoteReader } from './noteReader';
-import type { DatabaseState, NoteContent } from './state';
+import { EMPTY_CONTENT, type DatabaseState, type NoteContent } from './state';
 import { splitIntoChunks } from './storage';
 
 export interface NoteLoader {
@@ -16,9 +16,14 @@ export interface NoteLoader {
   retainContents(noteIds: readonly string[]): () => void;
 }
 
-interface NoteCache {
+export interface NoteCache {
   loader: NoteLoader;
   scheduleEviction(): void;
+  /**
+   * Evicts `noteIds` and delays later reads until `write` settles. The returned function puts the
+   * contents back.
+   */
+  withholdContents(noteIds: readonly string[], write: Promise<void>): () => void;
 }
 
 const NOTES_PER_READ = 200;
@@ -37,37 +42,42 @@ export function createNoteCache(
   const retainers = new Set<{ noteIds: readonly string[] }>();
   let readQueue: Promise<unknown> = Promise.resolve();
   let isEvictionScheduled = false;
+  const hasNote = (noteId: string): boolean => state.summaries.has(noteId);
+  const hasContent = (noteId: string): boolean => state.contents.has(noteId);
 
-  /** Reads never overlap, so a slow read cannot overwrite what was committed after a faster one. */
+  /**
+   * Reads never overlap, so a slow read cannot overwrite what was committed after a faster one.
+   * Subscribers are notified after each chunk that has a note for which `isLoaded` was false.
+   */
   async function readInChunks(
     noteIds: readonly string[],
+    isLoaded: (noteId: string) => boolean,
     readChunk: (chunk: string[]) => Promise<void>,
   ): Promise<void> {
     for (const chunk of splitIntoChunks(noteIds, NOTES_PER_READ)) {
+      const wasLoaded = chunk.every(isLoaded);
       const read = readQueue.then(() => readChunk(chunk));
       readQueue = read.catch(() => undefined);
       await read;
-      notifySubscribers();
+      if (!wasLoaded) notifySubscribers();
     }
   }
 
-  function readContentsInto(
+  async function readContentsInto(
     target: Map<string, NoteContent>,
-    noteIds: readonly string[],
+    noteIds: string[],
   ): Promise<void> {
-    return readInChunks(noteIds, async (chunk) => {
-      const releaseChunk = retainContents(chunk);
-      try {
-        await noteReader.readNotes(chunk);
-        const stored = await noteReader.readContents(chunk.filter((id) => !state.contents.has(id)));
-        for (const id of chunk) {
-          const content = state.contents.get(id) ?? stored.get(id);
-          if (content) target.set(id, content);
-        }
-      } finally {
-        releaseChunk();
+    const releaseContents = retainContents(noteIds);
+    try {
+      await noteReader.readNotes(noteIds);
+      const stored = await noteReader.readContents(noteIds.filter((id) => !hasContent(id)));
+      for (const id of noteIds) {
+        const content = state.contents.get(id) ?? stored.get(id);
+        if (content) target.set(id, content);
       }
-    });
+    } finally {
+      releaseContents();
+    }
   }
 
   function retainContents(noteIds: readonly string[]): () => void {
@@ -104,24 +114,34 @@ export function createNoteCache(
     setTimeout(evictContents, 0);
   }
 
+  function withholdContents(noteIds: readonly string[], write: Promise<void>): () => void {
+    const contents = new Map(noteIds.map((id) => [id, state.contents.get(id) ?? EMPTY_CONTENT]));
+    for (const id of noteIds) state.contents.delete(id);
+    readQueue = readQueue.then(() => write).catch(() => undefined);
+    return () => contents.forEach((content, id) => state.contents.set(id, content));
+  }
+
   const loader: NoteLoader = {
     retainContents,
     loadNotes: (noteIds) =>
       readInChunks(
-        noteIds.filter((id) => !state.summaries.has(id)),
+        noteIds.filter((id) => !hasNote(id)),
+        hasNote,
         noteReader.readNotes,
       ),
     async loadContents(noteIds) {
-      const missingIds = noteIds.filter((id) => !state.contents.has(id));
+      const missingIds = noteIds.filter((id) => !hasContent(id));
       if (missingIds.length === 0) return;
-      await readContentsInto(state.contents, missingIds).finally(retainContents(noteIds));
+      await readInChunks(missingIds, hasContent, (chunk) =>
+        readContentsInto(state.contents, chunk),
+      ).finally(retainContents(noteIds));
       scheduleEviction();
     },
     async readContents(noteIds) {
       const contents = new Map<string, NoteContent>();
-      await readContentsInto(contents, noteIds);
+      await readInChunks(noteIds, hasNote, (chunk) => readContentsInto(contents, chunk));
       return contents;
     },
   };
-  return { loader, scheduleEviction };
+  return { loader, scheduleEviction, withholdContents };
 }

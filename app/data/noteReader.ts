@@ -2,9 +2,9 @@ import type { Note, Timestamp } from '../../contract/records';
 import { buildNoteContent, buildNoteSummary } from './noteSummary';
 import { buildNote } from './recordFactories';
 import { EMPTY_CONTENT, type DatabaseState, type NoteContent } from './state';
-import { buildKey } from './storage';
+import { buildKey, type Writes } from './storage';
 import type { StorageReader } from './storageReader';
-import type { WriteQueue, Writes } from './writeQueue';
+import type { WriteQueue } from './writeQueue';
 
 export interface NoteReader {
   /** Reads the note records and summaries that `state` lacks into it. */

@@ -1,6 +1,7 @@
 import { compareByPosition } from '../../contract/positions';
 import type { Attachment, Section } from '../../contract/records';
 import { truncateText } from '../../contract/text';
+import { isLive } from './selectors';
 import type { NoteContent, NoteSummary } from './state';
 
 const PREVIEW_LINE_COUNT = 2;
@@ -28,7 +29,7 @@ export function buildNoteContent(sections: Section[], attachments: Attachment[])
 }
 
 export function buildNoteSummary({ sections, attachments }: NoteContent): NoteSummary {
-  const liveSections = sections.filter((section) => section.deletedAt === null);
+  const liveSections = sections.filter(isLive);
   const bodyLines = extractPreviewLines(liveSections.map((section) => section.body));
   const children = [...sections, ...attachments];
   return {
@@ -39,8 +40,8 @@ export function buildNoteSummary({ sections, attachments }: NoteContent): NoteSu
         ? bodyLines
         : extractPreviewLines(liveSections.map((section) => section.heading)),
     contentUpdatedAt: children.reduce((latest, child) => Math.max(latest, child.updatedAt), 0),
-    attachmentCount: attachments.filter((attachment) => attachment.deletedAt === null).length,
+    attachmentCount: attachments.filter(isLive).length,
     hasConflict: liveSections.some((section) => section.conflictOfSectionId !== null),
-    hasDeletedChild: children.some((child) => child.deletedAt !== null),
+    hasDeletedChild: !children.every(isLive),
   };
 }

@@ -1,4 +1,4 @@
-import type { Note, Section, Tab, Timestamp } from '../../contract/records';
+import type { Attachment, Note, Section, Tab, Timestamp } from '../../contract/records';
 
 type Fields<T, Required extends keyof T> = Pick<T, Required> & Partial<T>;
 
@@ -30,5 +30,30 @@ export function buildSection(
     updatedAt: now,
     deletedAt: null,
     ...fields,
+  };
+}
+
+/** Describes a file that is stored on this device under `fields.id` and is not uploaded yet. */
+export function buildAttachment(
+  fields: Pick<
+    Attachment,
+    'id' | 'noteId' | 'kind' | 'fileName' | 'mimeType' | 'sizeBytes' | 'createdAt'
+  >,
+  now: Timestamp,
+): Attachment {
+  const { id, noteId, kind, fileName, mimeType, sizeBytes, createdAt } = fields;
+  return {
+    id,
+    noteId,
+    kind,
+    fileName,
+    mimeType,
+    sizeBytes,
+    localUri: id,
+    remotePath: null,
+    uploadState: 'local',
+    createdAt,
+    updatedAt: now,
+    deletedAt: null,
   };
 }

@@ -54,5 +54,17 @@ export interface DatabaseStatus {
   quarantinedCount: number;
 }
 
+export function createEmptyState(): DatabaseState {
+  return {
+    tabs: [],
+    noteIndexes: new Map(),
+    notes: new Map(),
+    summaries: new Map(),
+    contents: new Map(),
+    unloadedNoteIds: new Set(),
+    draftNoteIds: new Set(),
+  };
+}
+
 export const EMPTY_NOTE_INDEX: NoteIndex = { live: [], deleted: [] };
 export const EMPTY_CONTENT: NoteContent = { sections: [], attachments: [] };

@@ -6,6 +6,9 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
 }
 
+/** Immutable JSON values by storage key; null removes the key. */
+export type Writes = Map<string, unknown>;
+
 /** Synchronous storage for the writes that are outstanding when a browser window closes. */
 export interface Journal {
   read(): string | null;
@@ -46,5 +49,5 @@ export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][
 
 /** AsyncStorage keeps only the message of a cause, and Chromium's `QuotaExceededError` has none. */
 export function isStorageFullError({ message }: Error): boolean {
-  return /^$|quota|\bfull\b|SQLITE_FULL|no space/i.test(message);
+  return /^$|quota|\bfull\b|SQLITE_FULL|ENOSPC|(no|enough) space/i.test(message);
 }

@@ -2,7 +2,13 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { RecordByEntity } from '../../contract/records';
 import type { StoredNoteIndexPage } from './noteIndex';
 import type { DatabaseStatus, NoteSummary } from './state';
-import { buildKey, MAX_KEYS_PER_CALL, splitIntoChunks, type KeyValueStorage } from './storage';
+import {
+  buildKey,
+  MAX_KEYS_PER_CALL,
+  splitIntoChunks,
+  type KeyValueStorage,
+  type Writes,
+} from './storage';
 import type { WriteQueue } from './writeQueue';
 
 interface ValueByPrefix extends RecordByEntity {
@@ -10,9 +16,11 @@ interface ValueByPrefix extends RecordByEntity {
   noteIndex: StoredNoteIndexPage;
   deviceValue: unknown;
   entry: unknown;
+  quarantine: string;
 }
 
 type Prefix = keyof ValueByPrefix;
+type StoredValues = Awaited<ReturnType<KeyValueStorage['getMany']>>;
 type FieldTypes = Record<string, 'string' | 'number' | 'array'>;
 
 /** The fields without which a stored value cannot be displayed or ordered. */
@@ -25,17 +33,23 @@ const REQUIRED_FIELDS: Record<Prefix, FieldTypes> = {
   noteIndex: { ids: 'array', positions: 'array', liveCount: 'number' },
   deviceValue: {},
   entry: {},
+  quarantine: {},
 };
+
+const LIST_FIELDS: FieldTypes = { length: 'number' };
 
 interface ReadResult<T> {
   values: Map<string, T>;
   unreadableIds: string[];
 }
 
+/** Every read sees the writes that are still queued, and quarantines the values that it cannot parse. */
 export interface StorageReader {
-  /** Reads the lists at unprefixed keys. Like every read, it sees writes that are still queued. */
-  readLists(keys: string[]): Promise<ReadResult<unknown[]>>;
+  /** Parses the list at `key` of a `getMany` result. Undefined when it is absent or unreadable. */
+  decodeList<T extends unknown[]>(stored: StoredValues, key: string): T | undefined;
   readValues<P extends Prefix>(prefix: P, ids: string[]): Promise<ReadResult<ValueByPrefix[P]>>;
+  /** Returns those of `ids` that have a value, in place or in quarantine. */
+  findStoredIds(prefix: Prefix, ids: string[]): Promise<Set<string>>;
   /** Lists every key of the storage; not for a hot path. */
   listIds(prefix: Prefix): Promise<string[]>;
   scanValues<P extends Prefix>(
@@ -67,37 +81,47 @@ export function createStorageReader(
     status.setState({ quarantinedCount: quarantinedKeys.size });
   }
 
-  async function readMany<T>(
-    ids: string[],
-    keyPrefix: string,
+  /** Returns null for an absent key, and undefined for an unreadable one. */
+  function decodeValue(
+    key: string,
     fieldTypes: FieldTypes,
-  ): Promise<ReadResult<T>> {
-    const result: ReadResult<T> = { values: new Map(), unreadableIds: [] };
-    for (const chunk of splitIntoChunks(ids, MAX_KEYS_PER_CALL)) {
-      const unwritten = writeQueue.getUnwritten();
-      const stored = await storage.getMany(chunk.map((id) => keyPrefix + id));
-      for (const id of chunk) {
-        const key = keyPrefix + id;
-        const serialized = stored[key];
-        try {
-          const value = unwritten.has(key)
-            ? unwritten.get(key)
-            : serialized
-              ? parseValue(serialized, fieldTypes)
-              : null;
-          if (value !== null) result.values.set(id, value as T);
-        } catch {
-          quarantineValue(key, serialized ?? '');
-          result.unreadableIds.push(id);
-        }
-      }
+    stored: StoredValues,
+    unwritten: Writes,
+  ): unknown {
+    if (unwritten.has(key)) return unwritten.get(key);
+    const serialized = stored[key];
+    if (!serialized) return null;
+    try {
+      return parseValue(serialized, fieldTypes);
+    } catch {
+      quarantineValue(key, serialized);
+      return undefined;
     }
-    return result;
   }
 
   const reader: StorageReader = {
-    readLists: (keys) => readMany(keys, '', { length: 'number' }),
-    readValues: (prefix, ids) => readMany(ids, buildKey(prefix, ''), REQUIRED_FIELDS[prefix]),
+    decodeList: <T>(stored: StoredValues, key: string) =>
+      (decodeValue(key, LIST_FIELDS, stored, writeQueue.getUnwritten()) ?? undefined) as T,
+    async readValues<P extends Prefix>(prefix: P, ids: string[]) {
+      const result: ReadResult<ValueByPrefix[P]> = { values: new Map(), unreadableIds: [] };
+      for (const chunk of splitIntoChunks(ids, MAX_KEYS_PER_CALL)) {
+        const unwritten = writeQueue.getUnwritten();
+        const stored = await storage.getMany(chunk.map((id) => buildKey(prefix, id)));
+        for (const id of chunk) {
+          const key = buildKey(prefix, id);
+          const value = decodeValue(key, REQUIRED_FIELDS[prefix], stored, unwritten);
+          if (value === undefined) result.unreadableIds.push(id);
+          else if (value !== null) result.values.set(id, value as ValueByPrefix[P]);
+        }
+      }
+      return result;
+    },
+    async findStoredIds(prefix, ids) {
+      const { values } = await reader.readValues(prefix, ids);
+      const otherKeys = ids.filter((id) => !values.has(id)).map((id) => buildKey(prefix, id));
+      const { values: quarantined } = await reader.readValues('quarantine', otherKeys);
+      return new Set(ids.filter((id) => values.has(id) || quarantined.has(buildKey(prefix, id))));
+    },
     async listIds(prefix) {
       const keyPrefix = buildKey(prefix, '');
       const keys = new Set([...writeQueue.getUnwritten().keys(), ...(await storage.getAllKeys())]);

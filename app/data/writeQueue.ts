@@ -6,10 +6,8 @@ import {
   WRITE_SEQUENCE_KEY,
   type Journal,
   type KeyValueStorage,
+  type Writes,
 } from './storage';
-
-/** Immutable JSON values by storage key; null removes the key. */
-export type Writes = Map<string, unknown>;
 
 interface JournalRecord {
   /** The sequence number of the latest transaction that had started. */
@@ -17,9 +15,20 @@ interface JournalRecord {
   writes: [string, unknown][];
 }
 
+interface Waiter {
+  resolve(): void;
+  /** Present on writes that are not retried. */
+  abort?(error: Error): void;
+}
+
 export interface WriteQueue {
   /** Resolves when `writes` are stored, all in one transaction. Failures are retried. */
   enqueue(writes: Writes): Promise<void>;
+  /**
+   * Like `enqueue`, but the first failure calls `rollBack` and rejects. `rollBack` must synchronously
+   * enqueue the writes that undo `writes`.
+   */
+  enqueueOnce(writes: Writes, rollBack: () => void): Promise<void>;
   getUnwritten(): Writes;
   saveJournal(): void;
   /** Enqueues the journal's writes, unless a later transaction superseded them. */
@@ -32,6 +41,16 @@ const MAX_RETRY_DELAY_MS = 8000;
 /** A removal cannot join a `setMany` transaction, so this value marks the key until it is removed. */
 const TOMBSTONE = '';
 
+/** An unreadable journal is ignored, since it would otherwise fail every startup. */
+function readJournal(journal: Journal | undefined): JournalRecord | null {
+  try {
+    const record = JSON.parse(journal?.read() ?? 'null') as JournalRecord | null;
+    return Array.isArray(record?.writes) ? record : null;
+  } catch {
+    return null;
+  }
+}
+
 export function createWriteQueue(
   storage: KeyValueStorage,
   status: StoreApi<DatabaseStatus>,
@@ -39,7 +58,7 @@ export function createWriteQueue(
 ): WriteQueue {
   let pending: Writes = new Map();
   let inFlight: Writes = new Map();
-  let resolvers: (() => void)[] = [];
+  let waiters: Waiter[] = [];
   let sequence = 0;
   let isDraining = false;
   let isClosed = false;
@@ -63,20 +82,33 @@ export function createWriteQueue(
     }
   }
 
+  /** Returns false when every queued write is one that is retried. */
+  function abortSingleAttempts(error: Error): boolean {
+    const aborted = waiters.filter(({ abort }) => abort);
+    waiters = waiters.filter(({ abort }) => !abort);
+    for (const { abort } of aborted.reverse()) abort?.(error);
+    return aborted.length > 0;
+  }
+
+  function scheduleRetry(writeError: Error): void {
+    isDraining = false;
+    if (!isClosed) retryTimer = setTimeout(startDraining, retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    status.setState({ writeError });
+  }
+
   async function drainQueue(): Promise<void> {
-    while (resolvers.length > 0 && !isClosed) {
-      const inFlightResolvers = resolvers;
-      [inFlight, pending, resolvers] = [pending, new Map(), []];
+    while (waiters.length > 0 && !isClosed) {
+      const inFlightWaiters = waiters;
+      [inFlight, pending, waiters] = [pending, new Map(), []];
       try {
         await writeTransaction(inFlight);
-      } catch (error) {
+      } catch (cause) {
         [pending, inFlight] = [getUnwritten(), new Map()];
-        resolvers = [...inFlightResolvers, ...resolvers];
-        isDraining = false;
-        if (!isClosed) retryTimer = setTimeout(startDraining, retryDelayMs);
-        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-        status.setState({ writeError: error instanceof Error ? error : new Error(String(error)) });
-        return;
+        waiters = [...inFlightWaiters, ...waiters];
+        const error = cause instanceof Error ? cause : new Error(String(cause));
+        if (abortSingleAttempts(error)) continue;
+        return scheduleRetry(error);
       }
       inFlight = new Map();
       retryDelayMs = INITIAL_RETRY_DELAY_MS;
@@ -85,7 +117,7 @@ export function createWriteQueue(
         hasJournal = false;
       }
       status.setState({ writeError: null, hasUnwrittenChanges: pending.size > 0 });
-      inFlightResolvers.forEach((resolve) => resolve());
+      inFlightWaiters.forEach(({ resolve }) => resolve());
     }
     isDraining = false;
   }
@@ -102,17 +134,43 @@ export function createWriteQueue(
     return new Map([...inFlight, ...pending]);
   }
 
-  function enqueue(writes: Writes): Promise<void> {
+  function addWrites(writes: Writes, waiter: Waiter): void {
     for (const [key, value] of writes) pending.set(key, value);
+    waiters.push(waiter);
     if (writes.size > 0 && !status.getState().hasUnwrittenChanges) {
       status.setState({ hasUnwrittenChanges: true });
     }
     startDraining();
-    return new Promise((resolve) => resolvers.push(resolve));
+  }
+
+  function enqueue(writes: Writes): Promise<void> {
+    return new Promise((resolve) => addWrites(writes, { resolve }));
+  }
+
+  function enqueueOnce(writes: Writes, rollBack: () => void): Promise<void> {
+    const keys = [...writes.keys()];
+    const overlapsEarlier = keys.some((key) => pending.has(key) || inFlight.has(key));
+    return new Promise((resolve, reject) =>
+      addWrites(writes, {
+        resolve,
+        abort(error) {
+          const overlapsLater = keys.some((key) => pending.get(key) !== writes.get(key));
+          try {
+            rollBack();
+          } catch (listenerError) {
+            console.error('rollBack failed', listenerError);
+          }
+          // Unless another commit wrote one of `keys`, the storage still holds the restored values.
+          if (!overlapsEarlier && !overlapsLater) keys.forEach((key) => pending.delete(key));
+          reject(error);
+        },
+      }),
+    );
   }
 
   return {
     enqueue,
+    enqueueOnce,
     getUnwritten,
     saveJournal() {
       const record: JournalRecord = { sequence, writes: [...getUnwritten()] };
@@ -121,7 +179,7 @@ export function createWriteQueue(
       hasJournal = true;
     },
     replayJournal(storedSequence) {
-      const record = JSON.parse(journal?.read() ?? 'null') as JournalRecord | null;
+      const record = readJournal(journal);
       sequence = Math.max(storedSequence, record?.sequence ?? 0);
       if (!record) return;
       hasJournal = true;
