@@ -1,11 +1,12 @@
 import { createRandom } from '../../bench/support/generate-workspace';
-import { getButton, openApp } from '../support/app';
+import { getButton, openApp, openNewNote } from '../support/app';
+import { getEditorStatus } from '../support/editor';
 import { DESKTOP, expect, test } from '../support/fixtures';
 import { generateMarkdownFiles, readStoredFiles, runImport, startImport } from './support/archives';
 
 test.use({ ...DESKTOP, serviceWorkers: 'block' });
 
-test('an import that fills the storage quota stops with the cause, and resumes without duplicates', async ({
+test('an import that fills the storage quota stops with the cause, blocks no save, and resumes without duplicates', async ({
   page,
   context,
   baseURL,
@@ -21,9 +22,17 @@ test('an import that fills the storage quota stops with the cause, and resumes w
   expect(storedFiles.length).toBeGreaterThan(0);
   expect(storedFiles.length).toBeLessThan(files.length);
   expect(files).toEqual(expect.arrayContaining(storedFiles));
+  await expect(report).toContainText(`${storedFiles.length} notes`);
+  await getButton(report, 'Done').click();
+
+  await getButton(page, 'Write').click();
+  await openNewNote(page);
+  await page.keyboard.insertText('Typed afterwards');
+  await expect(getEditorStatus(page)).toContainText('· Saved');
+  const typedFile = ['Work/.md', '# \nTyped afterwards\n'];
+  expect(await readStoredFiles(page)).toEqual([typedFile, ...storedFiles]);
 
   await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL! });
-  await getButton(report, 'Done').click();
   await runImport(page, files);
-  expect(await readStoredFiles(page)).toEqual(files.toSorted());
+  expect(await readStoredFiles(page)).toEqual([typedFile, ...files.toSorted()]);
 });

@@ -91,15 +91,62 @@ test.each([100, 40_000])(
 );
 
 test.each([
-  ['Text of First', 'Work/First.md'],
-  ['Second file', 'Work/First/b.bin'],
-])('a changed byte in "%s" skips that whole note and leaves no file', async (content, fileName) => {
+  ['Second file', 'Work/First/b.bin', ['Text of First'], ['a.bin']],
+  ['First file', 'Work/First/a.bin', ['Text of First'], ['b.bin']],
+  ['Text of First', 'Work/First.md', [], ['a.bin', 'b.bin']],
+])(
+  'a changed byte in "%s" skips only %s, and a repeat adds nothing',
+  async (content, fileName, expectedBodies, expectedFileNames) => {
+    const runtime = await createDevice();
+    const archive = patchField((await createExport()).archive, content, 0, 1, 0x21);
+    for (const noteCount of [2, 0]) {
+      expect(await importContents(runtime, { 'export.zip': archive })).toMatchObject({
+        noteCount,
+        problems: [{ fileName, reason: 'damagedFile' }],
+      });
+      expect((await describeWorkspace(runtime))[0]!.notes).toMatchObject([
+        {
+          title: 'First',
+          sections: expectedBodies.map((body) => ({ body })),
+          attachments: expectedFileNames.map((name) => ({ fileName: name })),
+        },
+        { title: 'Second' },
+      ]);
+      expect(await getAttachmentFiles(runtime).listFiles()).toHaveLength(expectedFileNames.length);
+    }
+  },
+);
+
+test('a note without its attachment, and a text file among the manifest pages, are imported', async () => {
   const runtime = await createDevice();
-  const archive = patchField((await createExport()).archive, content, 0, 1, 0x21);
-  const { problems } = await importContents(runtime, { 'export.zip': archive });
-  expect(problems).toEqual([{ fileName, reason: 'damagedFile' }]);
-  expect(await listTitlesByTab(runtime)).toEqual([['Work', ['Second']]]);
-  expect(await getAttachmentFiles(runtime).listFiles()).toEqual([]);
+  const archive = editZip((await createExport()).archive, (files) => {
+    delete files['Work/First/a.bin'];
+    files['manifest/Added.txt'] = 'Added by hand';
+  });
+  expect(await importContents(runtime, { 'export.zip': archive })).toMatchObject({
+    attachmentCount: 1,
+    problems: [{ fileName: 'Work/First/a.bin', reason: 'missingFile' }],
+  });
+  expect(await listTitlesByTab(runtime)).toEqual([
+    ['Work', ['First', 'Second']],
+    ['manifest', ['Added']],
+  ]);
+});
+
+test('a note whose manifest range exceeds a section is imported from its Markdown', async () => {
+  const bodies = ['a'.repeat(60_000), 'b'.repeat(60_000)];
+  const source = await createDevice({
+    tabs: [{ name: 'Work', notes: [{ title: 'Long', sections: bodies }] }],
+  });
+  const pagePath = 'manifest/Work.1.json';
+  const archive = editZip(await exportWorkspace(source), (files) => {
+    files[pagePath] = strFromU8(files[pagePath] as Uint8Array).replace('[0,60000]', '[0,120000]');
+    expect(files[pagePath]).toContain('[0,120000]');
+  });
+  const runtime = await createDevice();
+  await importContents(runtime, { 'export.zip': archive });
+  const { sections } = (await describeWorkspace(runtime))[0]!.notes[0]!;
+  expect(sections.map(({ body }) => body)).toEqual(bodies);
 });
 
 test('the notes of an invalid manifest page are imported from their Markdown', async () => {

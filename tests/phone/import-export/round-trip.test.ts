@@ -225,6 +225,32 @@ test('import never overwrites: a note edited in the ZIP is added to its renamed 
   expect(thesis!.notes.map(({ title }) => title)).toEqual(['Added', 'Abstract']);
 });
 
+test('50 tabs keep their order, and no commit adds more than 20', async () => {
+  const tabs = Array.from({ length: 50 }, (_, index) => ({ name: `Tab ${index}` }));
+  const source = await createDevice({ ...PRO_PLAN, tabs });
+  await source.database.commitChanges({
+    tabs: source.database
+      .getState()
+      .tabs.slice(0, 30)
+      .map((tab) => ({ ...tab, archivedAt: 1 })),
+  });
+  const target = await createDevice();
+  const tabCounts: number[] = [];
+  target.database.subscribe(() => tabCounts.push(target.database.getState().tabs.length));
+  await importContents(target, { 'export.zip': await exportWorkspace(source) });
+  expect(tabCounts).toEqual([20, 40, 50]);
+  expect(await describeWorkspace(target)).toEqual(await describeWorkspace(source));
+});
+
+test('an export of loaded notes notifies no subscriber', async () => {
+  const runtime = await createDevice(TWO_TABS);
+  await runtime.database.loadNotes([...runtime.database.getState().unloadedNoteIds]);
+  const subscriber = jest.fn();
+  runtime.database.subscribe(subscriber);
+  await exportWorkspace(runtime);
+  expect(subscriber).not.toHaveBeenCalled();
+});
+
 describe('an interrupted import', () => {
   const titles = Array.from({ length: 180 }, (_, index) => `Note ${index % 150}`);
   const seed = { ...PRO_PLAN, tabs: [{ name: 'Many', notes: buildNoteSeeds(...titles) }] };

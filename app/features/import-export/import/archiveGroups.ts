@@ -1,5 +1,6 @@
 import { MAX_TAB_NAME_LENGTH } from '../../../../contract/limits';
 import { truncateText } from '../../../../contract/text';
+import { groupBy } from '../../../data/groupBy';
 import { exceedsLength } from '../../editor/splitBody';
 import type { Job } from '../job';
 import { MANIFEST_PAGE_DIRECTORY, MANIFEST_PATH, type Manifest } from '../manifest';
@@ -15,26 +16,12 @@ function isUserFile({ path }: ArchivedFile): boolean {
   return !SYSTEM_PATH.test(path);
 }
 
-function getParentPath(path: string): string {
+function getParentPath({ path }: ArchivedFile): string {
   return path.slice(0, Math.max(0, path.lastIndexOf('/')));
 }
 
-function getTopDirectory(path: string): string {
+function getTopDirectory({ path }: ArchivedFile): string {
   return path.slice(0, Math.max(0, path.indexOf('/')));
-}
-
-function groupFiles(
-  files: ArchivedFile[],
-  getKey: (path: string) => string,
-): Map<string, ArchivedFile[]> {
-  const groups = new Map<string, ArchivedFile[]>();
-  for (const file of files) {
-    const key = getKey(file.path);
-    const group = groups.get(key);
-    if (group) group.push(file);
-    else groups.set(key, [file]);
-  }
-  return groups;
 }
 
 /** Names a directory by its path below `rootDirectory`, dropping ancestors that do not fit. */
@@ -48,9 +35,9 @@ function buildTabName(directory: string, rootDirectory: string | undefined): str
 /** Each directory that holds a text file becomes a tab. Top-level files go into the current tab. */
 function listDirectoryGroups(files: ArchivedFile[], job: Job): SourceGroup[] {
   const userFiles = files.filter(isUserFile);
-  const topDirectories = [...groupFiles(userFiles, getTopDirectory).keys()];
+  const topDirectories = [...new Set(userFiles.map(getTopDirectory))];
   const rootDirectory = topDirectories.length === 1 ? topDirectories[0] : undefined;
-  return [...groupFiles(userFiles, getParentPath)]
+  return [...groupBy(userFiles, getParentPath)]
     .sort(([left], [right]) => (left < right ? -1 : 1))
     .map(([directory, directoryFiles]) => {
       const name = directoryFiles.some(isTextFile) ? buildTabName(directory, rootDirectory) : '';
@@ -59,15 +46,22 @@ function listDirectoryGroups(files: ArchivedFile[], job: Job): SourceGroup[] {
 }
 
 /** Files that the manifest does not describe, or whose page is damaged, are imported as text. */
-function listExportGroups(manifest: Manifest, files: ArchivedFile[], job: Job): SourceGroup[] {
+async function listExportGroups(
+  manifest: Manifest,
+  files: ArchivedFile[],
+  job: Job,
+): Promise<SourceGroup[]> {
   const untakenFiles = new Map(files.map((file) => [file.path, file]));
   const takeFile: FileTaker = (path) => {
     const file = untakenFiles.get(path);
     untakenFiles.delete(path);
     return file;
   };
-  const filesByDirectory = groupFiles(files, getTopDirectory);
-  filesByDirectory.delete(MANIFEST_PAGE_DIRECTORY);
+  await job.passCheckpoint();
+  const filesByDirectory = groupBy(files, getTopDirectory);
+  await job.passCheckpoint();
+  const pageDirectoryFiles = filesByDirectory.get(MANIFEST_PAGE_DIRECTORY) ?? [];
+  filesByDirectory.set(MANIFEST_PAGE_DIRECTORY, pageDirectoryFiles.filter(isTextFile));
 
   const tabGroups = manifest.tabs.map(({ directory, pagePaths, ...tab }): SourceGroup => {
     const tabFiles = filesByDirectory.get(directory) ?? [];
@@ -92,7 +86,7 @@ export async function listArchiveGroups(files: ArchivedFile[], job: Job): Promis
   // An export that was unpacked and zipped again is one directory deeper.
   const manifestFile =
     files.find(({ path }) => path === MANIFEST_PATH) ??
-    files.find(({ path }) => path === `${getTopDirectory(path)}/${MANIFEST_PATH}`);
+    files.find((file) => file.path === `${getTopDirectory(file)}/${MANIFEST_PATH}`);
   const manifest = manifestFile && (await readManifest(manifestFile));
   await job.passCheckpoint();
   if (!manifest) return listDirectoryGroups(files, job);

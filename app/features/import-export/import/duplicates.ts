@@ -46,6 +46,7 @@ export async function createDuplicateMatcher(
     for (const title of chunk.map(getTitle)) {
       chunksByTitle.set(title, (chunksByTitle.get(title) ?? new Set<string[]>()).add(chunk));
     }
+    await job.passCheckpoint();
   }
   const countByHash = new Map<string, number>();
 

@@ -60,16 +60,12 @@ async function readSections(
   // The manifest's offsets do not apply to a file that was edited after the export.
   if (file.crc32 !== note.crc32 || file.sizeBytes > MAX_NOTE_BYTES) return readTextSections(file);
   const markdown = exactDecoder.decode(await file.readBytes());
-  return note.sections.map((section) => {
-    const body = typeof section.body === 'string' ? section.body : markdown.slice(...section.body);
-    if (exceedsLength(body, MAX_BODY_LENGTH)) {
-      throw new FileProblemError(
-        'damagedManifest',
-        `A body of "${note.path}" exceeds ${MAX_BODY_LENGTH} characters`,
-      );
-    }
-    return { ...section, body };
-  });
+  const sections = note.sections.map(({ body, ...section }) => ({
+    ...section,
+    body: typeof body === 'string' ? body : markdown.slice(...body),
+  }));
+  const hasInvalidRange = sections.some(({ body }) => exceedsLength(body, MAX_BODY_LENGTH));
+  return hasInvalidRange ? readTextSections(file) : sections;
 }
 
 function listAttachments(note: ManifestNote, takeFile: FileTaker, job: Job): SourceAttachment[] {
@@ -84,7 +80,7 @@ function listAttachments(note: ManifestNote, takeFile: FileTaker, job: Job): Sou
   });
 }
 
-/** Yields the notes that the manifest pages describe, last first. */
+/** Yields the notes of the manifest pages, last first, each without its damaged or missing files. */
 export async function* readExportedNotes(
   pagePaths: string[],
   takeFile: FileTaker,
@@ -99,7 +95,8 @@ export async function* readExportedNotes(
         readSections(takeFile(note.path), note),
       );
       const attachments = listAttachments(note, takeFile, job);
-      if (sections) yield { ...note, sections, attachments };
+      if (sections || attachments.length > 0)
+        yield { ...note, sections: sections ?? [], attachments };
       else await job.passCheckpoint();
     }
   }

@@ -1,3 +1,5 @@
+import { splitIntoChunks } from '../../../data/storage';
+import { waitForWriteAttempt } from '../../../data/waitForWriteAttempt';
 import { openRandomAccessFile } from '../../../platform/archive/archiveFiles';
 import type { PickedFile } from '../../../platform/files/types';
 import type { AppRuntime } from '../../../runtime/runtime';
@@ -6,10 +8,10 @@ import type { Job } from '../job';
 import { listArchivedFiles } from '../zip/zipReader';
 import { listArchiveGroups } from './archiveGroups';
 import { createDuplicateMatcher, type DuplicateMatcher } from './duplicates';
-import { prepareNoteRecords } from './noteRecords';
+import { deleteAttachmentFiles, prepareNoteRecords, type NoteRecords } from './noteRecords';
 import { createNoteWriter } from './noteWriter';
-import { planTabs } from './planTabs';
-import type { SourceFile, SourceGroup } from './source';
+import { planTabs, type TabPlan } from './planTabs';
+import type { SourceFile, SourceGroup, SourceNote } from './source';
 import { createTextGroup } from './textFiles';
 
 interface ImportContext {
@@ -23,21 +25,56 @@ interface ImportContext {
 }
 
 const ZIP_EXTENSION = /\.zip$/i;
+/** The strip renders the tabs of one commit in one task. */
+const TABS_PER_COMMIT = 20;
 
-async function importGroups(
-  { runtime, job, onTabLimit }: ImportContext,
-  groups: SourceGroup[],
+async function commitTabs(
+  { runtime: { database }, job }: ImportContext,
+  { addedTabs, replacedTabs }: TabPlan,
 ): Promise<void> {
+  // Archived tabs go last, because a strip that is empty after the first commit gets a default tab.
+  const sortedTabs = [...addedTabs.values()].sort(
+    (left, right) => Number(left.archivedAt !== null) - Number(right.archivedAt !== null),
+  );
+  const chunks = splitIntoChunks(sortedTabs, TABS_PER_COMMIT);
+  for (const tabs of chunks) {
+    void database.commitChanges({ tabs, purged: { tabs: tabs === chunks[0] ? replacedTabs : [] } });
+    job.report.tabCount += tabs.length;
+    const writeError = await waitForWriteAttempt(database);
+    if (writeError) throw writeError;
+    await job.passCheckpoint();
+  }
+}
+
+/** Resolves with null when the tab already has the note. */
+async function prepareNewNote(
+  { runtime, job }: ImportContext,
+  tabId: string,
+  source: SourceNote,
+  matchDuplicate: DuplicateMatcher,
+): Promise<NoteRecords | null> {
+  if (await matchDuplicate(source)) return null;
+  const records = await prepareNoteRecords(runtime, job, tabId, source);
+  const { attachments } = records;
+  // An earlier import of the same archive stored the note without its damaged attachments.
+  if (
+    attachments.length < source.attachments.length &&
+    (await matchDuplicate({ ...source, attachments }))
+  ) {
+    await deleteAttachmentFiles(runtime, attachments);
+    return null;
+  }
+  return records;
+}
+
+async function importGroups(context: ImportContext, groups: SourceGroup[]): Promise<void> {
+  const { runtime, job, onTabLimit } = context;
   const { database } = runtime;
   const currentTabId = getActiveTabId(runtime);
-  const { matchedTabs, addedTabs, replacedTabs, isAllowed } = planTabs(
-    runtime,
-    groups,
-    currentTabId,
-  );
-  if (isAllowed) {
-    void database.commitChanges({ tabs: [...addedTabs.values()], purged: { tabs: replacedTabs } });
-    job.report.tabCount += addedTabs.size;
+  const plan = planTabs(runtime, groups, currentTabId);
+  const { matchedTabs, addedTabs } = plan;
+  if (plan.isAllowed) {
+    await commitTabs(context, plan);
   } else {
     await onTabLimit(addedTabs.size);
     await job.passCheckpoint();
@@ -54,17 +91,18 @@ async function importGroups(
     const matchDuplicate =
       matchersByTabId.get(tabId) ?? (await createDuplicateMatcher(database, tabId, job));
     matchersByTabId.set(tabId, matchDuplicate);
-    const writer = createNoteWriter(database, tabId, job);
-    for await (const note of group.readNotes()) {
-      await job.advanceProgress();
-      if (await matchDuplicate(note)) {
-        job.report.duplicateCount += 1;
-        continue;
+    const writer = createNoteWriter(runtime, tabId, job);
+    try {
+      for await (const note of group.readNotes()) {
+        await job.advanceProgress();
+        const records = await prepareNewNote(context, tabId, note, matchDuplicate);
+        if (records) await writer.addNote(records, Boolean(ownTab && note.isTemplate));
+        else job.report.duplicateCount += 1;
       }
-      const records = await prepareNoteRecords(runtime, job, tabId, note);
-      if (records) await writer.addNote(records, Boolean(ownTab && note.isTemplate));
+      await writer.flushBatch();
+    } finally {
+      await writer.waitForWrite();
     }
-    await writer.finish();
   }
 }
 

@@ -1,7 +1,7 @@
 import { POSITION_STEP } from '../../../../contract/positions';
 import type { Attachment, Note, Section } from '../../../../contract/records';
 import type { Database } from '../../../data/database';
-import { buildNote, buildSection } from '../../../data/recordFactories';
+import { buildAttachment, buildNote, buildSection } from '../../../data/recordFactories';
 import type { AppRuntime } from '../../../runtime/runtime';
 import { getAttachmentFiles } from '../../attachments/attachmentFiles';
 import type { Job } from '../job';
@@ -33,60 +33,47 @@ function buildSections({ createId }: Database, note: Note, sources: SourceSectio
   );
 }
 
-/** Stores every file, or leaves none and resolves with undefined when one is damaged. */
+/** Frees the storage of attachments whose records will not be committed. */
+export async function deleteAttachmentFiles(
+  runtime: AppRuntime,
+  attachments: Attachment[],
+): Promise<void> {
+  if (attachments.length === 0) return;
+  await getAttachmentFiles(runtime).deleteFiles(attachments.map(({ id }) => id));
+}
+
+/** Reports and omits each file that is damaged. When it rejects, it leaves no file. */
 async function storeAttachments(
   runtime: AppRuntime,
   job: Job,
   noteId: string,
   sources: SourceAttachment[],
-): Promise<Attachment[] | undefined> {
-  const files = getAttachmentFiles(runtime);
+): Promise<Attachment[]> {
   // Attachments of equal `createdAt` are ordered by id.
   const ids = sources.map(() => runtime.database.createId()).sort();
   const attachments: Attachment[] = [];
   try {
-    for (const {
-      path,
-      readBytes,
-      kind,
-      fileName,
-      mimeType,
-      sizeBytes,
-      createdAt,
-      updatedAt,
-    } of sources) {
-      const bytes = await job.readOrSkip(path, readBytes);
-      if (!bytes) return undefined;
-      const id = ids[attachments.length] ?? '';
-      await files.writeBytes(id, bytes);
-      attachments.push({
-        id,
-        noteId,
-        kind,
-        fileName,
-        mimeType,
-        sizeBytes,
-        localUri: id,
-        remotePath: null,
-        uploadState: 'local',
-        createdAt,
-        updatedAt,
-        deletedAt: null,
-      });
+    for (const [index, source] of sources.entries()) {
+      const bytes = await job.readOrSkip(source.path, source.readBytes);
+      if (!bytes) continue;
+      const id = ids[index] ?? '';
+      await getAttachmentFiles(runtime).writeBytes(id, bytes);
+      attachments.push(buildAttachment({ ...source, id, noteId }, source.updatedAt));
     }
     return attachments;
-  } finally {
-    if (attachments.length < sources.length) await files.deleteFiles(ids);
+  } catch (error) {
+    await deleteAttachmentFiles(runtime, attachments);
+    throw error;
   }
 }
 
-/** Stores the note's attachment files and returns its uncommitted records, unless a part is damaged. */
+/** Stores the note's attachment files and returns its uncommitted records. */
 export async function prepareNoteRecords(
   runtime: AppRuntime,
   job: Job,
   tabId: string,
   source: SourceNote,
-): Promise<NoteRecords | undefined> {
+): Promise<NoteRecords> {
   const { database } = runtime;
   const { title, createdAt = database.getCurrentTime(), updatedAt = createdAt } = source;
   const note = buildNote(
@@ -94,7 +81,5 @@ export async function prepareNoteRecords(
     createdAt,
   );
   const attachments = await storeAttachments(runtime, job, note.id, source.attachments);
-  return (
-    attachments && { note, sections: buildSections(database, note, source.sections), attachments }
-  );
+  return { note, sections: buildSections(database, note, source.sections), attachments };
 }

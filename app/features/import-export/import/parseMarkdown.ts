@@ -4,7 +4,8 @@ import type { SectionText } from '../../prompt/promptText';
 
 /** A fence can be indented, or start a list item. */
 const FENCE = /^[ \t]*(?:(?:[-*+]|\d+[.)]) +)?(`{3,}|~{3,})([^]*)$/;
-const ATX_MARKER = /^ {0,3}#{1,6}[ \t]/;
+/** Text from a web page can have a no-break space after the marker. */
+const ATX_MARKER = /^ {0,3}#{1,6}[ \t\u00A0]/;
 const ATX_CLOSING_SEQUENCE = /[ \t]#+$/;
 const SETEXT_UNDERLINE = /^ {0,3}(={3,}|-{3,})[ \t]*$/;
 /** Not the start of indented code, a list, a quote, a table, a tag, a rule or an ATX heading. */

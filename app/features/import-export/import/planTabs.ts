@@ -1,6 +1,7 @@
 import { TAB_COLOR_COUNT } from '../../../../contract/limits';
 import { allocatePositions } from '../../../../contract/positions';
 import type { Tab } from '../../../../contract/records';
+import { groupBy } from '../../../data/groupBy';
 import { buildTab } from '../../../data/recordFactories';
 import { isLive } from '../../../data/selectors';
 import type { DatabaseState } from '../../../data/state';
@@ -15,7 +16,7 @@ export interface TabPlan {
   matchedTabs: Map<SourceTab, Tab>;
   /** An uncommitted tab for each other source tab. */
   addedTabs: Map<SourceTab, Tab>;
-  /** Unmodified default tabs, to purge in the commit of `addedTabs`. */
+  /** Unmodified default tabs, to purge in the first commit of `addedTabs`. */
   replacedTabs: Tab[];
   isAllowed: boolean;
 }
@@ -34,11 +35,12 @@ function matchTabs(state: DatabaseState, sourceTabs: SourceTab[]): Map<SourceTab
   const unmatchedTabs = new Set(isEmptyDevice ? [] : liveTabs);
   const matchedTabs = new Map<SourceTab, Tab>();
   for (const getKey of MATCH_KEYS) {
+    const candidatesByKey = groupBy(
+      sourceTabs.filter((tab) => !matchedTabs.has(tab)),
+      getKey,
+    );
     for (const tab of unmatchedTabs) {
-      const key = getKey(tab);
-      const sourceTab = sourceTabs.find(
-        (candidate) => !matchedTabs.has(candidate) && getKey(candidate) === key,
-      );
+      const sourceTab = candidatesByKey.get(getKey(tab))?.shift();
       if (!sourceTab) continue;
       matchedTabs.set(sourceTab, tab);
       unmatchedTabs.delete(tab);
