@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import { MAX_ATTACHMENT_BYTES } from '../../../contract/limits';
 import type { Attachment } from '../../../contract/records';
 import { showToast } from '../../components/toast/toastStore';
+import { buildAttachment } from '../../data/recordFactories';
 import { isStorageFullError } from '../../data/storage';
 import { t } from '../../i18n';
 import { announceMessage } from '../../platform/announce';
@@ -54,20 +55,10 @@ async function storeAttachment(
     // Attachments are ordered by `createdAt`, so it increases even when the clock does not.
     const previousCreatedAt = contents.get(noteId)?.attachments.at(-1)?.createdAt ?? 0;
     const createdAt = Math.max(database.getCurrentTime(), previousCreatedAt + 1);
-    const attachment: Attachment = {
-      id,
-      noteId,
-      kind,
-      fileName: file.fileName,
-      mimeType: file.mimeType,
-      sizeBytes,
-      localUri: id,
-      remotePath: null,
-      uploadState: 'local',
+    const attachment = buildAttachment(
+      { ...file, id, noteId, kind, sizeBytes, createdAt },
       createdAt,
-      updatedAt: createdAt,
-      deletedAt: null,
-    };
+    );
     void database.commitChanges({ attachments: [attachment] });
     isCommitted = true;
     return null;

@@ -14,7 +14,7 @@ export function selectAttachment(
   return state.contents.get(noteId)?.attachments.find((attachment) => attachment.id === id);
 }
 
-async function setIsDeleted(
+export async function setAttachmentDeleted(
   database: Database,
   key: AttachmentKey,
   isDeleted: boolean,
@@ -31,8 +31,8 @@ async function setIsDeleted(
 /** Soft-deletes the attachment and offers Undo. Its file stays until the record is purged. */
 export function removeAttachment(database: Database, key: AttachmentKey): Promise<void> {
   const undoRemoval = (): Promise<void> =>
-    setIsDeleted(database, key, false).catch(reportReadError);
-  return setIsDeleted(database, key, true).then(
+    setAttachmentDeleted(database, key, false).catch(reportReadError);
+  return setAttachmentDeleted(database, key, true).then(
     () =>
       showToast({
         message: t('attachments.removed'),

@@ -1,5 +1,5 @@
 import type { Attachment } from '../../../contract/records';
-import { buildKey, MAX_KEYS_PER_CALL, splitIntoChunks } from '../../data/storage';
+import { buildAttachment } from '../../data/recordFactories';
 import { createAttachmentFileStore } from '../../platform/files/attachmentFileStore';
 import { deleteTemporaryFiles } from '../../platform/files/temporaryFiles';
 import type { AttachmentFileStore } from '../../platform/files/types';
@@ -49,15 +49,7 @@ export async function copyAttachments(
       if (source.localUri === null) continue;
       const id = createId();
       await copyAttachmentFile(runtime, source.localUri, id);
-      copies.push({
-        ...source,
-        id,
-        noteId,
-        localUri: id,
-        remotePath: null,
-        uploadState: 'local',
-        updatedAt: getCurrentTime(),
-      });
+      copies.push(buildAttachment({ ...source, id, noteId }, getCurrentTime()));
     }
     return copies;
   } catch (error) {
@@ -72,19 +64,17 @@ export async function deleteAllAttachmentFiles(runtime: AppRuntime): Promise<voi
   deleteTemporaryFiles();
 }
 
-/** Looks records up by key, so the file of one that is unreadable or awaits its note is kept. */
 async function deleteOrphanedFiles(runtime: AppRuntime): Promise<void> {
+  const { database, signal } = runtime;
   const files = getAttachmentFiles(runtime);
-  await runtime.database.waitForWrites();
-  for (const ids of splitIntoChunks(await files.listFiles(), MAX_KEYS_PER_CALL)) {
-    const records = await runtime.services.storage.getMany(
-      ids.map((id) => buildKey('attachment', id)),
-    );
-    if (runtime.signal.aborted) return;
-    await files.deleteFiles(
-      ids.filter((id) => !records[buildKey('attachment', id)] && !getWrittenUris(runtime).has(id)),
-    );
-  }
+  const ids = await files.listFiles();
+  const storedIds = await database.findStoredIds('attachment', ids);
+  // A purge that is still queued can be lost, and its record would then have no file.
+  await database.waitForWrites();
+  if (signal.aborted) return;
+  await files.deleteFiles(
+    ids.filter((id) => !storedIds.has(id) && !getWrittenUris(runtime).has(id)),
+  );
 }
 
 /** Deletes a purged attachment's file once the purge is stored, and the files that a crash left. */

@@ -6,7 +6,14 @@ export type DeletedItem = {
   [E in Entity]: { entity: E; record: RecordByEntity[E]; deletedAt: Timestamp };
 }[Entity];
 
-function toDeletedItems<E extends Entity>(
+/** A deleted note, or a deleted part of a note. */
+export type NoteItem = Exclude<DeletedItem, { entity: 'tab' }>;
+
+export function getItemNoteId({ entity, record }: NoteItem): string {
+  return entity === 'note' ? record.id : record.noteId;
+}
+
+function listDeletedItems<E extends Entity>(
   entity: E,
   records: readonly RecordByEntity[E][],
 ): DeletedItem[] {
@@ -26,13 +33,13 @@ export async function readDeletedItems(database: Database): Promise<DeletedItem[
   );
   const contents = [...(await database.readContents(parentIds)).values()];
   return [
-    ...toDeletedItems('tab', state.tabs),
-    ...toDeletedItems('note', [...state.notes.values()]),
-    ...toDeletedItems(
+    ...listDeletedItems('tab', state.tabs),
+    ...listDeletedItems('note', [...state.notes.values()]),
+    ...listDeletedItems(
       'section',
       contents.flatMap((content) => content.sections),
     ),
-    ...toDeletedItems(
+    ...listDeletedItems(
       'attachment',
       contents.flatMap((content) => content.attachments),
     ),

@@ -1,18 +1,24 @@
-import type { RecordSet } from '../../data/changes';
 import type { Database } from '../../data/database';
 import { selectNoteIndex, selectTab } from '../../data/selectors';
+import { splitIntoChunks } from '../../data/storage';
 import type { AppRuntime } from '../../runtime/runtime';
-import { getSyncQueues } from '../sync/syncStores';
-import { countDaysLeft, readDeletedItems, type DeletedItem } from './deletedItems';
+import { getSyncHandle, getSyncQueues } from '../sync/syncStores';
+import {
+  countDaysLeft,
+  getItemNoteId,
+  readDeletedItems,
+  type DeletedItem,
+  type NoteItem,
+} from './deletedItems';
 
-const NOTES_PER_CHUNK = 100;
+const RECORDS_PER_COMMIT = 100;
 
 /** Purges whole notes in chunks and the tab last, so that an interrupted purge can be repeated. */
 async function purgeTab(database: Database, { record, deletedAt }: DeletedItem): Promise<void> {
   const state = database.getState();
   for (;;) {
     const { live, deleted } = selectNoteIndex(state, record.id);
-    const noteIds = [...live, ...deleted].slice(0, NOTES_PER_CHUNK).map(({ id }) => id);
+    const noteIds = [...live, ...deleted].slice(0, RECORDS_PER_COMMIT).map(({ id }) => id);
     await database.loadContents(noteIds);
     const tab = selectTab(state, record.id);
     if (tab?.deletedAt !== deletedAt) return;
@@ -24,35 +30,45 @@ async function purgeTab(database: Database, { record, deletedAt }: DeletedItem):
   }
 }
 
-/** Does nothing when the record was restored after `item` was read. */
-async function purgeItem(database: Database, item: DeletedItem): Promise<void> {
-  if (item.entity === 'tab') return purgeTab(database, item);
-  const noteId = item.entity === 'note' ? item.record.id : item.record.noteId;
-  await database.loadContents([noteId]);
+async function purgeNoteItems(database: Database, items: NoteItem[]): Promise<void> {
+  const noteIds = [...new Set(items.map(getItemNoteId))];
+  await database.loadContents(noteIds);
   const { notes, contents } = database.getState();
-  const isTarget = (record: DeletedItem['record']): boolean =>
-    record.id === item.record.id && record.deletedAt === item.deletedAt;
-  const note = notes.get(noteId);
-  const purged: RecordSet = {
-    notes: note && [note].filter(isTarget),
-    sections: contents.get(noteId)?.sections.filter(isTarget),
-    attachments: contents.get(noteId)?.attachments.filter(isTarget),
-  };
-  void database.commitChanges({ purged });
+  const deletedAtById = new Map(items.map(({ record, deletedAt }) => [record.id, deletedAt]));
+  const isTarget = ({ id, deletedAt }: DeletedItem['record']): boolean =>
+    deletedAtById.get(id) === deletedAt;
+  void database.commitChanges({
+    purged: {
+      notes: noteIds.flatMap((id) => notes.get(id) ?? []).filter(isTarget),
+      sections: noteIds.flatMap((id) => contents.get(id)?.sections ?? []).filter(isTarget),
+      attachments: noteIds.flatMap((id) => contents.get(id)?.attachments ?? []).filter(isTarget),
+    },
+  });
+}
+
+/** Skips each record that was restored after `items` was read. */
+async function purgeItems(database: Database, items: DeletedItem[]): Promise<void> {
+  const noteItems = items.filter((item) => item.entity !== 'tab');
+  for (const chunk of splitIntoChunks(noteItems, RECORDS_PER_COMMIT)) {
+    await purgeNoteItems(database, chunk);
+  }
+  for (const item of items) if (item.entity === 'tab') await purgeTab(database, item);
 }
 
 /** A synced record is purged by the server, whose tombstone then removes it from this device. */
 export async function deleteForever(runtime: AppRuntime, item: DeletedItem): Promise<void> {
   const queues = getSyncQueues(runtime);
   queues.queuePurge(item.entity, item.record);
-  if (queues.canPurgeLocally(item.record)) await purgeItem(runtime.database, item);
+  if (queues.canPurgeLocally(item.record)) await purgeItems(runtime.database, [item]);
+  else getSyncHandle(runtime).engine?.syncNow();
 }
 
 export async function purgeExpiredItems(runtime: AppRuntime): Promise<void> {
   const { database } = runtime;
-  for (const item of await readDeletedItems(database)) {
-    const isExpired = countDaysLeft(item.deletedAt, database.getCurrentTime()) <= 0;
-    if (isExpired && getSyncQueues(runtime).canPurgeLocally(item.record))
-      await purgeItem(database, item);
-  }
+  const expiredItems = (await readDeletedItems(database)).filter(
+    ({ record, deletedAt }) =>
+      countDaysLeft(deletedAt, database.getCurrentTime()) <= 0 &&
+      getSyncQueues(runtime).canPurgeLocally(record),
+  );
+  await purgeItems(database, expiredItems);
 }

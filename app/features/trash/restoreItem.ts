@@ -1,6 +1,7 @@
-import { editRecord, type Attachment } from '../../../contract/records';
+import type { Attachment } from '../../../contract/records';
 import { isLive, selectTab } from '../../data/selectors';
 import type { AppRuntime } from '../../runtime/runtime';
+import { setAttachmentDeleted } from '../attachments/attachmentCommands';
 import { moveNotes, restoreNote } from '../notes/noteCommands';
 import { getActiveTabId } from '../view-state/viewState';
 
@@ -16,15 +17,8 @@ export async function restoreNoteVisibly(runtime: AppRuntime, noteId: string): P
 /** Also restores the attachment's note, without which it could not be seen. */
 export async function restoreAttachmentVisibly(
   runtime: AppRuntime,
-  { id, noteId }: Attachment,
+  attachment: Attachment,
 ): Promise<void> {
-  const { database } = runtime;
-  await database.loadContents([noteId]);
-  const attachments = database.getState().contents.get(noteId)?.attachments ?? [];
-  void database.commitChanges({
-    attachments: attachments
-      .filter((attachment) => attachment.id === id)
-      .map((attachment) => editRecord(attachment, { deletedAt: null }, database.getCurrentTime())),
-  });
-  await restoreNoteVisibly(runtime, noteId);
+  await setAttachmentDeleted(runtime.database, attachment, false);
+  await restoreNoteVisibly(runtime, attachment.noteId);
 }

@@ -7,7 +7,7 @@ import type { AppRuntime } from '../../runtime/runtime';
 import { selectNoteLabels } from '../notes/noteLabels';
 import { reportReadError } from '../notes/openNote';
 import { requestTabRestore } from '../tabs/tabActions';
-import type { DeletedItem } from './deletedItems';
+import { getItemNoteId, type DeletedItem } from './deletedItems';
 import { deleteForever } from './purge';
 import { restoreAttachmentVisibly, restoreNoteVisibly } from './restoreItem';
 
@@ -44,7 +44,7 @@ export function restoreTrashItem(runtime: AppRuntime, item: TrashItem): Promise<
   const message = t('trash.restored', { name: describeTrashItem(state, item).name });
   if (item.entity === 'tab')
     return requestTabRestore(runtime, item.record.id, () => showToast({ message }));
-  const noteId = item.entity === 'note' ? item.record.id : item.record.noteId;
+  const noteId = getItemNoteId(item);
   const restoration =
     item.entity === 'note'
       ? restoreNoteVisibly(runtime, noteId)
