@@ -1,5 +1,5 @@
 import { chromium, type Page } from '@playwright/test';
-import { cpSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { buildServiceWorker } from '../scripts/build-service-worker';
 import {
@@ -18,16 +18,30 @@ import { test as base, DESKTOP, expect } from './support/fixtures';
 import { downloadExport, getDialog } from './support/import-export';
 
 const SCAN_FIXTURE = path.join(__dirname, '../tests/fixtures/scan/clean-page');
-const SECOND_BUILD_SCRIPT = `index-${'2'.repeat(32)}.js`;
+const FIRST_BUILD = path.join(__dirname, '../dist/web');
+/** A separate Metro export of the app, whose scripts have other content hashes. */
+const SECOND_BUILD = path.join(__dirname, '../dist/dev');
+const SCRIPT_DIRECTORY = '/_expo/static/js/web';
+
+function copyBuild(buildDirectory: string, siteDirectory: string) {
+  cpSync(buildDirectory, siteDirectory, {
+    recursive: true,
+    filter: (source) => !source.endsWith('.br'),
+  });
+}
+
+function listScriptPaths(buildDirectory: string) {
+  return readdirSync(path.join(buildDirectory, SCRIPT_DIRECTORY))
+    .filter((name) => name.endsWith('.js'))
+    .map((name) => `${SCRIPT_DIRECTORY}/${name}`)
+    .sort();
+}
 
 /** Serves a private copy of the production build with the real server's headers. */
 const test = base.extend<{ site: { url: string; directory: string; stop(): Promise<void> } }>({
   site: async ({ playwright: _playwright }, provide, testInfo) => {
     const directory = testInfo.outputPath('web');
-    cpSync(path.join(__dirname, '../dist/web'), directory, {
-      recursive: true,
-      filter: (source) => !source.endsWith('.br'),
-    });
+    copyBuild(FIRST_BUILD, directory);
     const backend = await startBackend({ storage: 'memory', webDirectory: directory });
     let stopped: Promise<void> | undefined;
     const stop = () => (stopped ??= backend.stop());
@@ -47,23 +61,44 @@ async function openCachedApp(page: Page) {
     .toBe('activated');
 }
 
-/** Replaces the served build with one whose entry script has another name, as a new build's has. */
+async function clearHttpCache(page: Page) {
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+}
+
+async function goOffline(page: Page, site: { stop(): Promise<void> }) {
+  await site.stop();
+  await clearHttpCache(page);
+  await page.context().setOffline(true);
+}
+
+/** Leaves no file of the first build on the server. */
 async function deploySecondBuild(page: Page, directory: string) {
-  const indexPath = path.join(directory, 'index.html');
-  const html = readFileSync(indexPath, 'utf8');
-  const [, scriptDirectory, scriptName] = /src="([^"]+\/)(index-\w+\.js)"/.exec(html)!;
-  renameSync(
-    path.join(directory, scriptDirectory!, scriptName!),
-    path.join(directory, scriptDirectory!, SECOND_BUILD_SCRIPT),
-  );
-  writeFileSync(indexPath, html.replaceAll(scriptName!, SECOND_BUILD_SCRIPT));
+  rmSync(directory, { recursive: true });
+  copyBuild(SECOND_BUILD, directory);
   await buildServiceWorker(directory);
   await page.evaluate(() => window.dispatchEvent(new Event('online')));
   await expect(getToast(page)).toContainText('An update is ready');
 }
 
-function getSecondBuildScript(page: Page) {
-  return page.locator(`script[src$="${SECOND_BUILD_SCRIPT}"]`);
+async function expectRunningBuild(page: Page, buildDirectory: string) {
+  const entryPath = listScriptPaths(buildDirectory).find((url) => url.includes('/index-'))!;
+  await expect(page.locator('script[src*="/index-"]')).toHaveAttribute('src', entryPath);
+}
+
+async function listCachedScriptPaths(page: Page) {
+  const urls = await page.evaluate(async () => {
+    const requests = (await caches.keys()).map(async (name) => (await caches.open(name)).keys());
+    return (await Promise.all(requests)).flat().map(({ url }) => new URL(url).pathname);
+  });
+  return urls.filter((url) => url.startsWith(SCRIPT_DIRECTORY)).sort();
+}
+
+/** Export is in a script that loads on first use. */
+async function exportOneNote(page: Page) {
+  await getButton(page, 'Settings').click();
+  await downloadExport(page);
+  await expect(getDialog(page, 'Export finished')).toContainText('1 note');
+  await getButton(page, 'Done').click();
 }
 
 async function scanFixture(page: Page) {
@@ -112,7 +147,6 @@ test('the production build has no installability error, and Settings opens the i
 
 test('without a network the app restarts, edits, copies, scans and exports', async ({
   page,
-  context,
   site,
 }) => {
   test.slow();
@@ -121,9 +155,7 @@ test('without a network the app restarts, edits, copies, scans and exports', asy
   await page.keyboard.type('Online');
   await scanFixture(page);
 
-  await site.stop();
-  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
-  await context.setOffline(true);
+  await goOffline(page, site);
   await page.goto('/');
   await expectBodies(page, ['Online']);
   await getField(page, 'Section text').fill('Offline');
@@ -141,21 +173,47 @@ test('a second build waits for the writer, then replaces the first with unsaved 
   page,
   site,
 }) => {
+  const secondScriptPaths = listScriptPaths(SECOND_BUILD);
+  expect(listScriptPaths(FIRST_BUILD).filter((url) => !secondScriptPaths.includes(url))).toEqual(
+    expect.arrayContaining([
+      expect.stringContaining('/index-'),
+      expect.stringContaining('/flows-'),
+    ]),
+  );
   await openCachedApp(page);
   await openNewNote(page);
   await expect(getToast(page)).toBeEmpty();
   await page.keyboard.type('Before');
   await deploySecondBuild(page, site.directory);
   await page.keyboard.type(', during');
-  await expect(getSecondBuildScript(page)).toHaveCount(0);
+  await expectRunningBuild(page, FIRST_BUILD);
 
   // One task types and restarts, so no autosave can run in between.
   await getButton(page, 'Restart').evaluate((button: HTMLElement) => {
     document.execCommand('insertText', false, ', unsaved');
     button.click();
   });
-  await expect(getSecondBuildScript(page)).toHaveCount(1);
+  await expectRunningBuild(page, SECOND_BUILD);
   await expectBodies(page, ['Before, during, unsaved']);
+
+  await expect.poll(() => listCachedScriptPaths(page)).toEqual(secondScriptPaths);
+  await goOffline(page, site);
+  await page.reload();
+  await expectRunningBuild(page, SECOND_BUILD);
+  await exportOneNote(page);
+});
+
+test('the first build still loads its scripts after the server has replaced them', async ({
+  page,
+  site,
+}) => {
+  await openCachedApp(page);
+  await openNewNote(page);
+  await page.keyboard.type('Before');
+  await deploySecondBuild(page, site.directory);
+  await clearHttpCache(page);
+  await exportOneNote(page);
+  await expectRunningBuild(page, FIRST_BUILD);
 });
 
 test('an update does not restart the app while text cannot be stored', async ({ page, site }) => {
@@ -173,12 +231,12 @@ test('an update does not restart the app while text cannot be stored', async ({ 
   await getButton(page, 'Restart').click();
   await expect(getToast(page)).toContainText('The update will wait');
   await expect(getEditorStatus(page)).toContainText('Not saved');
-  await expect(getSecondBuildScript(page)).toHaveCount(0);
+  await expectRunningBuild(page, FIRST_BUILD);
 
   await restoreWrites.evaluate((restore) => restore());
   await getButton(page, 'Settings').click();
   await getButton(page, /^Restart to update/).click();
-  await expect(getSecondBuildScript(page)).toHaveCount(1);
+  await expectRunningBuild(page, SECOND_BUILD);
   await getButton(page, 'Write').click();
   await expectBodies(page, ['Not stored yet']);
 });
