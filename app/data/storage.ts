@@ -35,6 +35,7 @@ export type KeyPrefix =
   | 'noteIndex'
   | 'deviceValue'
   | 'entry'
+  | 'reserve'
   | 'quarantine';
 
 export function buildKey(prefix: KeyPrefix, id: string): string {

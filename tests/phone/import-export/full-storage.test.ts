@@ -37,7 +37,8 @@ test.each(['local', 'synced'])(
     for (const noteId of listNoteIds(source)) await addAttachment(source, noteId, Uint8Array.of(1));
     const files = { 'export.zip': await exportWorkspace(source) };
 
-    const storage = createLimitedStorage(40_000);
+    // The import's reserve and one of the notes fit.
+    const storage = createLimitedStorage(1_035_000);
     const tabs = [{ name: 'Work', notes: [{ title: 'Draft', sections: ['Before'] }] }];
     const target = await createDevice({ ...PRO_PLAN, tabs }, storage);
     const { database } = target;

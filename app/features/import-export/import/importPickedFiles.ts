@@ -1,4 +1,5 @@
 import { splitIntoChunks } from '../../../data/storage';
+import { runWithStorageReserve } from '../../../data/storageReserve';
 import { waitForWriteAttempt } from '../../../data/waitForWriteAttempt';
 import { openRandomAccessFile } from '../../../platform/archive/archiveFiles';
 import type { PickedFile } from '../../../platform/files/types';
@@ -131,12 +132,10 @@ function wrapLooseFile(pickedFile: PickedFile): SourceFile {
   };
 }
 
-/** Imports each archive, then the loose files into the current tab. It overwrites nothing. */
-export async function importPickedFiles(
+async function importArchivesAndLooseFiles(
   context: ImportContext,
   files: PickedFile[],
 ): Promise<void> {
-  context.runtime.database.flushInput();
   const looseFiles: SourceFile[] = [];
   for (const file of files) {
     if (ZIP_EXTENSION.test(file.fileName)) await importArchive(context, file);
@@ -144,4 +143,21 @@ export async function importPickedFiles(
   }
   if (looseFiles.length > 0)
     await importGroups(context, [createTextGroup(null, looseFiles, context.job)]);
+}
+
+/** Imports each archive, then the loose files into the current tab. It overwrites nothing. */
+export async function importPickedFiles(
+  context: ImportContext,
+  files: PickedFile[],
+): Promise<void> {
+  const { database, services } = context.runtime;
+  database.flushInput();
+  try {
+    await runWithStorageReserve(services.storage, () =>
+      importArchivesAndLooseFiles(context, files),
+    );
+  } finally {
+    // Retries at once a write that failed before the reserve was released.
+    void database.waitForWrites();
+  }
 }
