@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { getTabColor } from '../design/tokens';
+import { View } from '../platform/View';
 
 export const ColorDot = memo(function ColorDot({
   colorIndex,

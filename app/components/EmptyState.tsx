@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { View } from '../platform/View';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from '../platform/View';
 import { Text } from './Text';
 
 /** A titled card whose children are separated by hairlines. */

@@ -1,9 +1,9 @@
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { MOTION_DURATION_MS } from '../design/tokens';
 import { DragArea } from '../platform/DragArea';
 import type { DragHandlers } from '../platform/dragTypes';
 import { TransitionView } from '../platform/TransitionView';
+import { View } from '../platform/View';
 
 interface PagerProps {
   ids: readonly string[];
@@ -46,7 +46,7 @@ const Page = memo(function Page({
 }: PageProps): ReactNode {
   return (
     <View
-      dataSet={{ page: isVisible ? 'shown' : 'hidden' }}
+      data-page={isVisible ? 'shown' : 'hidden'}
       className="absolute inset-y-0"
       style={{ left, width }}
     >

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from '../platform/View';
 
 /** `fraction` is between 0 and 1. */
 export function ProgressBar({ fraction, label }: { fraction: number; label: string }): ReactNode {

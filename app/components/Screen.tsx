@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from '../platform/View';
 
 /** A full-window page that is clear of the system bars. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {

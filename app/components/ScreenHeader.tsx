@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { t } from '../i18n';
+import { View } from '../platform/View';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../design/theme';
+import { View } from '../platform/View';
 import { Text } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {

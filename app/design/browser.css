@@ -21,7 +21,7 @@ textarea:focus-visible,
   outline: none;
 }
 
-:where(.press-area) {
+:where(.view, .press-area) {
   position: relative;
   display: flex;
   flex-direction: column;
@@ -30,9 +30,31 @@ textarea:focus-visible,
   box-sizing: border-box;
   min-width: 0;
   min-height: 0;
+  border: 0 solid;
+}
+
+:where(.view) {
+  z-index: 0;
+  align-content: flex-start;
+}
+
+[data-pointer-events$='none'] {
+  pointer-events: none;
+}
+
+:where([data-pointer-events='box-none'] > *) {
+  pointer-events: auto;
+}
+
+@keyframes fade-in {
+  from {
+    opacity: 0;
+  }
+}
+
+:where(.press-area) {
   margin: 0;
   padding: 0;
-  border: 0 solid;
   background: none;
   cursor: pointer;
   text-decoration: none;

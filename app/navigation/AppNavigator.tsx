@@ -1,17 +1,18 @@
-import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
-import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { StackNavigationOptions } from '@react-navigation/stack';
 import { useMemo, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { closeMenus } from '../components/dialog/dialogStore';
 import { useIsWideLayout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { createStack } from './createStack';
 import { createLinkingOptions } from './linking';
 import { navigationRef } from './navigationRef';
 import { ROUTES } from './routes';
 import type { RouteParams } from './routeTypes';
 
-const Stack = createStackNavigator<RouteParams>();
+const Stack = createStack<RouteParams>();
 
 const SCREEN_OPTIONS: StackNavigationOptions = {
   headerShown: false,
@@ -26,15 +27,6 @@ const PRESENTATION_OPTIONS = {
   modal: { animation: Platform.OS === 'web' ? 'none' : 'slide_from_bottom', gestureEnabled: false },
   panel: { animation: 'none', presentation: 'transparentModal', gestureEnabled: false },
 } satisfies Record<string, StackNavigationOptions>;
-
-/** The stack hides a covered screen from screen readers but leaves it in the keyboard's tab order. */
-function InertWhenCovered({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <View className="flex-1" inert={!useIsFocused()}>
-      {children}
-    </View>
-  );
-}
 
 export function AppNavigator(): ReactNode {
   const { apiBaseUrl } = useRuntime().services;
@@ -58,10 +50,7 @@ export function AppNavigator(): ReactNode {
       onStateChange={closeMenus}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator
-        screenOptions={SCREEN_OPTIONS}
-        screenLayout={({ children }) => <InertWhenCovered>{children}</InertWhenCovered>}
-      >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {ROUTES.map(([name, { component, presentation }]) => (
           <Stack.Screen
             key={name}

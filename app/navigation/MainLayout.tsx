@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Logo } from '../components/Logo';
 import { Screen } from '../components/Screen';
@@ -8,6 +7,7 @@ import { Touchable } from '../components/Touchable';
 import { useIsWideLayout } from '../design/layout';
 import { t } from '../i18n';
 import { useIsKeyboardVisible } from '../platform/useIsKeyboardVisible';
+import { View } from '../platform/View';
 import { navigateTo } from './navigationRef';
 
 const DESTINATIONS = {

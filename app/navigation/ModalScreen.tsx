@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { ModalLayer } from '../components/dialog/ModalLayer';
 import { Screen } from '../components/Screen';
 import { useIsWideLayout } from '../design/layout';
 import { useDismissRequest } from '../platform/useDismissRequest';
+import { View } from '../platform/View';
 import { navigateBack } from './navigationRef';
 
 interface ModalScreenProps {

@@ -1,7 +1,8 @@
 import '../design/browser.css';
 import { useLayoutEffect, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../design/theme';
+import { View } from './View';
 
 /** The window dimensions are those of the visual viewport, which excludes an on-screen keyboard. */
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { DRAG_THRESHOLD, LONG_PRESS_DELAY_MS, type DragAreaProps } from './dragTypes';
+import { View } from './View';
 
 export function DragArea({ handlers, isEnabled = true, ...viewProps }: DragAreaProps): ReactNode {
   const { touchActivation, onDragStart, onDragMove, onDragEnd } = handlers;

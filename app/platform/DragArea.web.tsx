@@ -1,14 +1,9 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { DragAreaProps } from './dragTypes';
+import { View } from './View';
 import { trackDrag, type DragTracker } from './web/trackDrag';
 
-export function DragArea({
-  handlers,
-  isEnabled = true,
-
-  ...viewProps
-}: DragAreaProps): ReactNode {
+export function DragArea({ handlers, isEnabled = true, ...viewProps }: DragAreaProps): ReactNode {
   const { touchActivation } = handlers;
   const viewRef = useRef<View>(null);
   const getHandlers = useEffectEvent(() => handlers);
@@ -37,5 +32,5 @@ export function DragArea({
     };
   }, [isEnabled, touchActivation]);
 
-  return <View {...viewProps} ref={viewRef} dataSet={{ drag: touchActivation }} />;
+  return <View {...viewProps} ref={viewRef} data-drag={touchActivation} />;
 }

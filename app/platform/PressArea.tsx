@@ -34,7 +34,6 @@ export function PressArea({
   tabIndex: _tabIndex,
   tooltip: _tooltip,
   keepsFieldFocus: _keepsFieldFocus,
-
   ...props
 }: PressAreaProps): ReactNode {
   return <Pressable role="button" {...props} onPress={() => onPress?.({ isDoubleClick: false })} />;

@@ -1,5 +1,6 @@
-import type { CSSProperties, ReactNode } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
+import type { ReactNode } from 'react';
+import type { TextProps } from 'react-native';
+import { convertStyle } from './web/convertStyle';
 import { pickAriaProps } from './web/pickAriaProps';
 
 /** A plain span, which mounts with a fraction of the components and hooks of `Text`. */
@@ -11,7 +12,6 @@ export function TextElement({
   children,
   ...props
 }: TextProps): ReactNode {
-  const { lineHeight, ...textStyle } = StyleSheet.flatten(style);
   const clampClassName =
     numberOfLines === 1 ? 'text-one-line' : numberOfLines > 1 ? 'text-clamped' : '';
   return (
@@ -21,8 +21,7 @@ export function TextElement({
       data-testid={testID}
       className={`text-element ${clampClassName} ${className}`}
       style={{
-        ...(textStyle as CSSProperties),
-        ...(lineHeight && { lineHeight: `${lineHeight}px` }),
+        ...convertStyle(style),
         ...(numberOfLines > 1 && { WebkitLineClamp: numberOfLines }),
       }}
     >

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
-import type { View, ViewProps } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { FADE_DURATION_MS, MOTION_DURATION_MS } from '../design/tokens';
+import type { ViewProps, View } from './View';
 
 export interface TransitionViewProps extends Omit<ViewProps, 'className'> {
   /** False applies style changes immediately. */

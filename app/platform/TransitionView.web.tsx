@@ -1,20 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { FADE_DURATION_MS, MOTION_DURATION_MS } from '../design/tokens';
 import type { TransitionViewProps } from './TransitionView';
+import { View } from './View';
 
-const styles = StyleSheet.create({
-  transition: {
-    transitionProperty: 'transform, opacity, background-color',
-    transitionDuration: `${MOTION_DURATION_MS}ms`,
-    transitionTimingFunction: 'ease-out',
-  } as ViewStyle,
-  fadeIn: {
-    animationKeyframes: [{ from: { opacity: 0 } }],
-    animationDuration: `${FADE_DURATION_MS}ms`,
-    animationTimingFunction: 'ease-out',
-  } as ViewStyle,
-});
+const TRANSITION = {
+  transitionProperty: 'transform, opacity, background-color',
+  transitionDuration: `${MOTION_DURATION_MS}ms`,
+  transitionTimingFunction: 'ease-out',
+} as ViewStyle;
+const FADE_IN = { animation: `fade-in ${FADE_DURATION_MS}ms ease-out` } as ViewStyle;
 
 export function TransitionView({
   isAnimated = true,
@@ -22,7 +17,5 @@ export function TransitionView({
   style,
   ...props
 }: TransitionViewProps): ReactNode {
-  return (
-    <View {...props} style={[style, isAnimated && styles.transition, fadesIn && styles.fadeIn]} />
-  );
+  return <View {...props} style={[style, isAnimated && TRANSITION, fadesIn && FADE_IN]} />;
 }

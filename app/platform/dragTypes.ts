@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native';
+import type { ViewProps } from './View';
 
 /** Window coordinates. */
 export interface Point {

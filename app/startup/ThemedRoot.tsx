@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useTheme } from '../design/theme';
 import { AppFrame } from '../platform/AppFrame';
+import { View } from '../platform/View';
 
 export function ThemedRoot({ children }: { children: ReactNode }): ReactNode {
   const { colorScheme, colors, variables } = useTheme();

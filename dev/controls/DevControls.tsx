@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../app/components/Button';
 import { Text } from '../../app/components/Text';
 import { showToast } from '../../app/components/toast/toastStore';
 import { getBilling } from '../../app/features/billing/billing';
 import { useEntitlement } from '../../app/features/billing/entitlementStore';
+import { View } from '../../app/platform/View';
 import { useRuntime } from '../../app/runtime/RuntimeContext';
 import { PURCHASE_OUTCOMES, type FakeBilling } from '../billing-fake';
 import { DEV_ACTIONS } from './devActions';

@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../app/components/Button';
 import { createLazyComponent } from '../../app/components/createLazyComponent';
 import { openDialog } from '../../app/components/dialog/dialogStore';
 import { IconButton } from '../../app/components/IconButton';
+import { View } from '../../app/platform/View';
 import { hasLaunchFlag } from '../launchFlags';
 import { registerDevMenuItem } from './registerDevMenuItem';
 

@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { TransitionView } from '../../platform/TransitionView';
 import { useDismissRequest } from '../../platform/useDismissRequest';
+import { View } from '../../platform/View';
 import { Text } from '../Text';
 import { dialogStore, type DialogEntry } from './dialogStore';
 import { ModalLayer } from './ModalLayer';

@@ -1,8 +1,8 @@
 import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS } from '../../design/tokens';
 import { useModalFocus } from '../../platform/useModalFocus';
+import { View } from '../../platform/View';
 import { Scrim } from './Scrim';
 
 interface ModalLayerProps {

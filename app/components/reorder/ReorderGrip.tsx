@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from '../../platform/View';
 import { Icon } from '../Icon';
 import { ReorderHandle } from './ReorderableList';
 

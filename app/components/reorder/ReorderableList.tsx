@@ -10,7 +10,7 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useTheme } from '../../design/theme';
@@ -18,6 +18,7 @@ import { RADII, SHADOWS } from '../../design/tokens';
 import { DragArea } from '../../platform/DragArea';
 import type { DragAreaProps, DragHandlers } from '../../platform/dragTypes';
 import { TransitionView } from '../../platform/TransitionView';
+import { View, type ViewProps } from '../../platform/View';
 import {
   selectIsItemAnimated,
   selectItemTranslation,

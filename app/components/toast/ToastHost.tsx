@@ -1,9 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { SHADOWS } from '../../design/tokens';
 import { TransitionView } from '../../platform/TransitionView';
+import { View } from '../../platform/View';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { hideToast, runToastAction, toastStore, type Toast } from './toastStore';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -13,6 +12,7 @@ import { ModalScreen } from '../../navigation/ModalScreen';
 import { navigateBack, navigateTo } from '../../navigation/navigationRef';
 import { HAS_TOUCH_SCREEN } from '../../platform/touchInput';
 import { useIsKeyboardVisible } from '../../platform/useIsKeyboardVisible';
+import { View } from '../../platform/View';
 import { useDatabaseState, useRuntime } from '../../runtime/RuntimeContext';
 import { FilteredTabs } from './components/FilteredTabs';
 import { RecentTabs } from './components/RecentTabs';

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { useIsWideLayout } from '../../design/layout';
@@ -12,6 +12,7 @@ import { useProducts } from '../../features/billing/useProducts';
 import { t } from '../../i18n';
 import { ModalScreen } from '../../navigation/ModalScreen';
 import { navigateBack } from '../../navigation/navigationRef';
+import { View } from '../../platform/View';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { PlanOffers } from './components/PlanOffers';
 import { PlanTable } from './components/PlanTable';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { ModalScreen } from '../../navigation/ModalScreen';
 import { navigateBack, navigateTo } from '../../navigation/navigationRef';
+import { View } from '../../platform/View';
 import { useRuntime } from '../../runtime/RuntimeContext';
 
 const TOPICS = [

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
@@ -12,6 +11,7 @@ import { ModalScreen } from '../../navigation/ModalScreen';
 import { navigateBack } from '../../navigation/navigationRef';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { useIncomingFiles } from '../../platform/files/useIncomingFiles';
+import { View } from '../../platform/View';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { CameraStep } from './components/CameraStep';
 import { FailureStep } from './components/FailureStep';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { ListGroup } from '../../components/ListGroup';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
@@ -7,6 +7,7 @@ import { listShortcuts } from '../../features/shortcuts/shortcuts';
 import { t } from '../../i18n';
 import { ModalScreen } from '../../navigation/ModalScreen';
 import { navigateBack } from '../../navigation/navigationRef';
+import { View } from '../../platform/View';
 
 function ShortcutRow({ label, keys }: { label: string; keys: string[] }): ReactNode {
   return (

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../components/Text';
 import { useIsWideLayout } from '../../design/layout';
@@ -10,6 +10,7 @@ import { SyncBanner } from '../../features/sync/components/SyncBanner';
 import { TabNameError } from '../../features/tabs/components/TabNameError';
 import { t } from '../../i18n';
 import { MainLayout } from '../../navigation/MainLayout';
+import { View } from '../../platform/View';
 import { EditorPanes } from './components/EditorPanes';
 import { SelectionBar } from './components/list/SelectionBar';
 import { NewNoteButton } from './components/NewNoteButton';

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { isLive } from '../../../data/selectors';
 import { useTheme } from '../../../design/theme';
 import { t } from '../../../i18n';
 import { useIncomingFiles } from '../../../platform/files/useIncomingFiles';
+import { View } from '../../../platform/View';
 import { useDatabaseState, useRuntime } from '../../../runtime/RuntimeContext';
 import { attachFiles, getAttachingStore } from '../attachFiles';
 import { AttachmentThumbnail } from './AttachmentThumbnail';

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { Image, Keyboard, StyleSheet, View } from 'react-native';
+import { Image, Keyboard, StyleSheet } from 'react-native';
 import type { Attachment } from '../../../../contract/records';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { t } from '../../../i18n';
 import { navigateTo } from '../../../navigation/navigationRef';
+import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { TransferOverlay, TransferRetryButton } from '../../sync/components/TransferOverlay';
 import { removeAttachment } from '../attachmentCommands';

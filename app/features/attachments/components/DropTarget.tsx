@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { View } from '../../../platform/View';
 
 export function DropTarget({ label, className }: { label: string; className: string }): ReactNode {
   return (

@@ -1,12 +1,13 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { CODE_LENGTH, normalizeCode } from '../../../../contract/api-constants';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/TextField';
 import { useTheme } from '../../../design/theme';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { hasErrorCode } from '../../api/apiClient';
 import { describeError } from '../../api/describeError';

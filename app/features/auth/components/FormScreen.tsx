@@ -1,11 +1,12 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Icon, type IconName } from '../../../components/Icon';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { ModalScreen } from '../../../navigation/ModalScreen';
 import { navigateBack } from '../../../navigation/navigationRef';
 import { useIsKeyboardVisible } from '../../../platform/useIsKeyboardVisible';
+import { View } from '../../../platform/View';
 
 export function FormScreen({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const scrollRef = useRef<ScrollView>(null);

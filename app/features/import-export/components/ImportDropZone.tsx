@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { t } from '../../../i18n';
 import { useIncomingFiles } from '../../../platform/files/useIncomingFiles';
+import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { DropTarget } from '../../attachments/components/DropTarget';
 import { importFiles } from '../importExport';

@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { openDialog } from '../../../components/dialog/dialogStore';
@@ -7,6 +6,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { isStorageFullError } from '../../../data/storage';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import { FileProblemError, JobCancelledError, type Job } from '../job';
 
 export type JobOutcome = 'finished' | 'cancelled' | 'overLimit' | 'storageFull' | 'failed';

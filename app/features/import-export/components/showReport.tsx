@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { openDialog } from '../../../components/dialog/dialogStore';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import type { JobReport, ProblemReason } from '../job';
 
 interface ReportOptions {

@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { selectTab } from '../../../data/selectors';
 import type { DatabaseState } from '../../../data/state';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import { useDatabaseState, useRuntime } from '../../../runtime/RuntimeContext';
 import { reportReadError } from '../../notes/openNote';
 import { listFailures, type SyncFailure } from '../syncStatus';

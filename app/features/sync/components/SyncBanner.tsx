@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { listFailures, type SyncStatus } from '../syncStatus';
 import { getSyncHandle, useSyncStatus } from '../syncStores';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Timestamp } from '../../../../contract/records';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { t } from '../../../i18n';
 import { formatRelativeTime } from '../../../i18n/formatTime';
+import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useCurrentTime } from '../../../runtime/useCurrentTime';
 import { getSyncHandle, useSyncStatus } from '../syncStores';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Attachment } from '../../../../contract/records';
 import { Icon } from '../../../components/Icon';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { getSyncHandle, useSyncStatus } from '../syncStores';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { selectTab } from '../../../data/selectors';
 import { TAB_COLORS } from '../../../design/tokens';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import { useDatabaseState, useRuntime } from '../../../runtime/RuntimeContext';
 import { updateTab } from '../tabCommands';
 

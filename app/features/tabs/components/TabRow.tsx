@@ -1,5 +1,4 @@
 import { memo, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { ColorDot } from '../../../components/ColorDot';
 import { IconButton } from '../../../components/IconButton';
@@ -16,6 +15,7 @@ import type { DatabaseState } from '../../../data/state';
 import { t } from '../../../i18n';
 import { formatRelativeTime } from '../../../i18n/formatTime';
 import { focusView } from '../../../platform/focusView';
+import { View } from '../../../platform/View';
 import { useDatabaseState, useRuntime } from '../../../runtime/RuntimeContext';
 import { useCurrentTime } from '../../../runtime/useCurrentTime';
 import { useViewState } from '../../view-state/useViewState';

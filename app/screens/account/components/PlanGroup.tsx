@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { canSync } from '../../../../contract/entitlement';
 import { Badge } from '../../../components/Badge';
 import { ListGroup } from '../../../components/ListGroup';
@@ -11,6 +10,7 @@ import { ManageSubscriptionRow } from '../../../features/billing/ManageSubscript
 import { openPaywall } from '../../../features/billing/paywall';
 import { useProducts } from '../../../features/billing/useProducts';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useCurrentTime } from '../../../runtime/useCurrentTime';
 

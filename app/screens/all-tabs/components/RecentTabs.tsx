@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { ColorDot } from '../../../components/ColorDot';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -7,6 +6,7 @@ import { selectStripTabs } from '../../../data/selectors';
 import { showTabInWorkspace } from '../../../features/tabs/tabActions';
 import { useViewState } from '../../../features/view-state/useViewState';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import { useDatabaseState, useRuntime } from '../../../runtime/RuntimeContext';
 
 const BUTTON_COUNT = 3;

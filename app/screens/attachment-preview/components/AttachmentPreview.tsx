@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Attachment } from '../../../../contract/records';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -12,6 +11,7 @@ import { useAttachmentUri } from '../../../features/attachments/useAttachmentUri
 import { t } from '../../../i18n';
 import { navigateBack } from '../../../navigation/navigationRef';
 import { FILE_SHARE_METHOD, shareFile } from '../../../platform/files/shareFile';
+import { View } from '../../../platform/View';
 import { ZoomableImage } from '../../../platform/ZoomableImage';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Checkbox } from '../../../components/Checkbox';
 import { ListGroup } from '../../../components/ListGroup';
@@ -12,6 +11,7 @@ import { useProducts } from '../../../features/billing/useProducts';
 import { t } from '../../../i18n';
 import { navigateBack } from '../../../navigation/navigationRef';
 import { DEVICE_KIND } from '../../../platform/deviceKind';
+import { View } from '../../../platform/View';
 
 /** The second tap of a double tap on the previous step must not confirm the deletion. */
 const ENABLE_DELAY_MS = 600;

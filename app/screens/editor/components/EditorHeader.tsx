@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { ColorDot } from '../../../components/ColorDot';
 import { IconButton } from '../../../components/IconButton';
@@ -10,6 +9,7 @@ import type { NoteEditor } from '../../../features/editor/NoteEditor';
 import type { HistoryDirection } from '../../../features/editor/undoHistory';
 import { showNoteMenu } from '../../../features/notes/showNoteMenu';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import { useDatabaseState } from '../../../runtime/RuntimeContext';
 import { useHasCaptionWidth } from '../hooks/useHasCaptionWidth';
 

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -11,6 +10,7 @@ import { addSectionAtCursor } from '../../../features/editor/sectionCommands';
 import { copyPrompt } from '../../../features/prompt/copyPrompt';
 import { sharePrompt } from '../../../features/prompt/sharePrompt';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import { useHasCaptionWidth } from '../hooks/useHasCaptionWidth';
 
 /** Window widths, in units of the labels' font size, below which a part does not fit. */

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { AttachmentStrip } from '../../../features/attachments/components/AttachmentStrip';
 import { readEditorPosition } from '../../../features/editor/editorPosition';
 import { NoteEditor } from '../../../features/editor/NoteEditor';
 import { StorageBanner } from '../../../features/storage-status/StorageBanner';
 import { SyncBanner } from '../../../features/sync/components/SyncBanner';
+import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useEditorShortcuts } from '../hooks/useEditorShortcuts';
 import { EditorHeader } from './EditorHeader';

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
@@ -11,6 +10,7 @@ import {
   showSectionMenu,
 } from '../../../features/editor/sectionCommands';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import { EditorField } from './EditorField';
 
 interface SectionProps {

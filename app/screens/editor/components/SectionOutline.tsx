@@ -1,5 +1,4 @@
 import { memo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Section } from '../../../../contract/records';
 import { Icon } from '../../../components/Icon';
@@ -16,6 +15,7 @@ import {
 } from '../../../features/editor/sectionCommands';
 import { countSectionCharacters } from '../../../features/prompt/promptText';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 
 const DISTANCE_BY_ACTION: Record<string, number> = { moveUp: -1, moveDown: 1 };
 const DISTANCE_BY_KEY: Record<string, number> = { ArrowUp: -1, ArrowDown: 1 };

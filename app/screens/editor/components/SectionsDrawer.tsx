@@ -1,14 +1,16 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Scrim } from '../../../components/dialog/Scrim';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useIsFirstFrame } from '../../../components/useIsFirstFrame';
 import { MOTION_DURATION_MS } from '../../../design/tokens';
 import { t } from '../../../i18n';
 import { TransitionView } from '../../../platform/TransitionView';
 import { useDismissRequest } from '../../../platform/useDismissRequest';
 import { useModalFocus } from '../../../platform/useModalFocus';
+import { View } from '../../../platform/View';
 
 const DRAWER_WIDTH = 320;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -33,9 +35,8 @@ export function SectionsDrawer({
   const safeAreaInsets = useSafeAreaInsets();
   const { top, right, bottom, left } = isFullScreen ? safeAreaInsets : NO_INSETS;
   const panelRef = useRef<View>(null);
-  // The transition needs one layout in the closed position to start from.
-  const [hasLayout, setHasLayout] = useState(false);
-  const isShown = isOpen && hasLayout;
+  // The transition needs one frame in the closed position to start from.
+  const isShown = !useIsFirstFrame() && isOpen;
   const handleClosed = useEffectEvent(onClosed);
 
   useModalFocus(panelRef);
@@ -50,7 +51,6 @@ export function SectionsDrawer({
     <View
       inert={!isOpen}
       aria-hidden={!isOpen}
-      onLayout={() => setHasLayout(true)}
       className="absolute flex-row justify-end overflow-hidden"
       style={{
         top: -top,

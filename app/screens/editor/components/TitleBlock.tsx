@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { NoteEditor } from '../../../features/editor/NoteEditor';
+import { View } from '../../../platform/View';
 import { EditorField } from './EditorField';
 
 export const TitleBlock = memo(function TitleBlock({ editor }: { editor: NoteEditor }): ReactNode {

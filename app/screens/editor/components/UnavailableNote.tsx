@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { t } from '../../../i18n';
 import { navigateTo } from '../../../navigation/navigationRef';
+import { View } from '../../../platform/View';
 import type { NoteAvailability } from '../hooks/useNoteAvailability';
 
 const ICONS = {

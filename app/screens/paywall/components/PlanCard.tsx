@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Product } from '../../../../contract/api';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import type { Products } from '../../../features/billing/billing';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 
 interface PlanCardProps {
   product: Product;

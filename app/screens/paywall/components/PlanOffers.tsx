@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { canSync, type Entitlement } from '../../../../contract/entitlement';
 import { Button, type ButtonVariant } from '../../../components/Button';
 import { Text } from '../../../components/Text';
@@ -10,6 +9,7 @@ import { describePlan } from '../../../features/billing/describePlan';
 import { t } from '../../../i18n';
 import { navigateTo } from '../../../navigation/navigationRef';
 import { DEVICE_KIND } from '../../../platform/deviceKind';
+import { View } from '../../../platform/View';
 import { useCurrentTime } from '../../../runtime/useCurrentTime';
 import type { Purchase } from '../hooks/usePurchase';
 import { PlanCard } from './PlanCard';

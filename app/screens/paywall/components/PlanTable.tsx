@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../design/theme';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 
 const PLANS = ['free', 'proLocal', 'proEverywhere'] as const;
 const FEATURES = [

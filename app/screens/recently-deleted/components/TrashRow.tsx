@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
@@ -12,6 +11,7 @@ import {
   type TrashItem,
 } from '../../../features/trash/trashActions';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useCurrentTime } from '../../../runtime/useCurrentTime';
 

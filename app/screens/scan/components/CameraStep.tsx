@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { useRef, useState, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -11,6 +11,7 @@ import { CameraPreview, HAS_TORCH } from '../../../platform/camera/CameraPreview
 import type { CameraHandle } from '../../../platform/camera/types';
 import type { PickedFile } from '../../../platform/files/types';
 import { useDismissRequest } from '../../../platform/useDismissRequest';
+import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 
 interface CameraStepProps {

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../design/theme';
 import { t } from '../../../i18n';
 import type { RecognitionProgress } from '../../../platform/recognition/types';
+import { View } from '../../../platform/View';
 import { ScannedImage } from './ScannedImage';
 
 interface ProgressStepProps {

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ScrollView, TextInput, useWindowDimensions, View } from 'react-native';
+import { ScrollView, TextInput, useWindowDimensions } from 'react-native';
 import { countCharacters } from '../../../../contract/text';
 import { Button } from '../../../components/Button';
 import { Checkbox } from '../../../components/Checkbox';
@@ -8,6 +8,7 @@ import { useTheme } from '../../../design/theme';
 import { t } from '../../../i18n';
 import { announceMessage } from '../../../platform/announce';
 import { useIsKeyboardVisible } from '../../../platform/useIsKeyboardVisible';
+import { View } from '../../../platform/View';
 import { ScannedImage } from './ScannedImage';
 
 const MAX_IMAGE_HEIGHT = 180;

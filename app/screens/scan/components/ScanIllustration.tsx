@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from '../../../platform/View';
 
 const CORNER_CLASSES = [
   'left-0 top-0 rounded-tl-2xl border-l-[3px] border-t-[3px]',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
@@ -7,6 +7,7 @@ import { t } from '../../../i18n';
 import { openAppSettings } from '../../../platform/appSettings';
 import type { CameraAccess } from '../../../platform/camera/types';
 import { ACCEPTS_INCOMING_FILES } from '../../../platform/files/useIncomingFiles';
+import { View } from '../../../platform/View';
 import { ScanIllustration } from './ScanIllustration';
 
 const MIN_ILLUSTRATED_HEIGHT = 640;

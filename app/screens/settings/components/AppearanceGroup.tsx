@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { ListGroup } from '../../../components/ListGroup';
 import { Text } from '../../../components/Text';
@@ -11,6 +10,7 @@ import {
 } from '../../../features/settings/settingsStore';
 import { useBodyFontFamily } from '../../../features/settings/useBodyFontFamily';
 import { t } from '../../../i18n';
+import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { OptionButtons } from './OptionButtons';
 

@@ -1,6 +1,6 @@
 import { useFormik } from 'formik';
 import { useRef, useState, type ReactNode } from 'react';
-import { View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { Button } from '../../../components/Button';
 import { hasErrorCode } from '../../../features/api/apiClient';
 import { describeError } from '../../../features/api/describeError';
@@ -12,6 +12,7 @@ import { normalizeEmail, validateFields } from '../../../features/auth/formRules
 import { useEmailMutation } from '../../../features/auth/useEmailMutation';
 import { t } from '../../../i18n';
 import { DEVICE_KIND } from '../../../platform/deviceKind';
+import { View } from '../../../platform/View';
 import type { SignInFlow } from '../hooks/useSignIn';
 
 export function CredentialsForm({ mutation, submitAttempt }: SignInFlow): ReactNode {

@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Platform, View } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
 import { APP_SCHEME, SIGN_IN_PATH } from '../../../../contract/api-constants';
 import { Button } from '../../../components/Button';
 import { useTheme } from '../../../design/theme';
@@ -10,6 +10,7 @@ import { Notice } from '../../../features/api/Notice';
 import { FormStep } from '../../../features/auth/components/FormScreen';
 import { t } from '../../../i18n';
 import { DEVICE_KIND } from '../../../platform/deviceKind';
+import { View } from '../../../platform/View';
 import type { SignInFlow } from '../hooks/useSignIn';
 
 /** A mail app may open the link in the phone's browser, although the phone app asked for it. */

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { isNoteInTab } from '../../../features/notes/createNote';
 import { useTabViewState, useViewState } from '../../../features/view-state/useViewState';
+import { View } from '../../../platform/View';
 import { useDatabaseState } from '../../../runtime/RuntimeContext';
 import { EditorPane } from '../../editor/EditorPane';
 import { useMountedTabIds } from '../hooks/useMountedTabIds';
@@ -26,7 +26,7 @@ const TabEditor = memo(function TabEditor({
       <View
         aria-hidden={!isActive}
         collapsable={false}
-        dataSet={{ page: isActive ? 'shown' : 'hidden' }}
+        data-page={isActive ? 'shown' : 'hidden'}
         className={`absolute inset-y-0 left-0 w-full ${isActive ? '' : 'native:-left-[200%]'}`}
       >
         <EditorPane key={noteId} noteId={noteId} isActive={isActive} />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '../../../components/Text';
 import { SHADOWS } from '../../../design/tokens';
+import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { getNoteDragStore } from '../noteDragStore';
 

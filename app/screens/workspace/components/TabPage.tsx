@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { selectTabName } from '../../../data/selectors';
 import { useTabViewState } from '../../../features/view-state/useViewState';
 import { updateTabViewState } from '../../../features/view-state/viewState';
 import { useDismissRequest } from '../../../platform/useDismissRequest';
+import { View } from '../../../platform/View';
 import { useDatabaseState, useRuntime } from '../../../runtime/RuntimeContext';
 import { useIsSelecting } from '../hooks/useIsSelecting';
 import { NoteList } from './list/NoteList';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Logo } from '../../../components/Logo';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { navigateTo } from '../../../navigation/navigationRef';
+import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { openSearch } from '../searchFocus';
 import { AllTabsButton } from './AllTabsButton';

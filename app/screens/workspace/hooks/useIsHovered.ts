@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ViewProps } from 'react-native';
+import type { ViewProps } from '../../../platform/View';
 
 /** Returns whether a mouse is over a view, and the props for that view. */
 export function useIsHovered(): [boolean, ViewProps] {

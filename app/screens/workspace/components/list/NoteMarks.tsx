@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Badge } from '../../../../components/Badge';
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { t } from '../../../../i18n';
+import { View } from '../../../../platform/View';
 
 interface NoteMarksProps {
   attachmentCount: number;

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
@@ -17,6 +16,7 @@ import { copyPrompt } from '../../../../features/prompt/copyPrompt';
 import { t } from '../../../../i18n';
 import { formatRelativeTime } from '../../../../i18n/formatTime';
 import { DragArea } from '../../../../platform/DragArea';
+import { View } from '../../../../platform/View';
 import { useDatabaseState, useRuntime } from '../../../../runtime/RuntimeContext';
 import { useCurrentTime } from '../../../../runtime/useCurrentTime';
 import { useIsHovered } from '../../hooks/useIsHovered';

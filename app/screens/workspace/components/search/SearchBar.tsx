@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../../components/Button';
 import { SearchField } from '../../../../components/SearchField';
@@ -8,6 +8,7 @@ import { openNewNote } from '../../../../features/notes/openNote';
 import { useTabViewState } from '../../../../features/view-state/useViewState';
 import { getViewStore, updateTabViewState } from '../../../../features/view-state/viewState';
 import { t } from '../../../../i18n';
+import { View } from '../../../../platform/View';
 import { useDatabaseState, useRuntime } from '../../../../runtime/RuntimeContext';
 import { getSearchFocusStore } from '../../searchFocus';
 

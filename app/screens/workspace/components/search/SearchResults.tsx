@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Badge } from '../../../../components/Badge';
 import { Button } from '../../../../components/Button';
@@ -12,6 +11,7 @@ import type { IndexedNote } from '../../../../features/search/searchIndex';
 import { useSearchResults } from '../../../../features/search/useSearchResults';
 import { useTabViewState } from '../../../../features/view-state/useViewState';
 import { t } from '../../../../i18n';
+import { View } from '../../../../platform/View';
 import { useDatabaseState } from '../../../../runtime/RuntimeContext';
 import { useRowHeight } from '../../hooks/useRowHeight';
 import { SearchResultRow } from './SearchResultRow';

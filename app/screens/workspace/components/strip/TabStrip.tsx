@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '../../../../components/IconButton';
 import { createReorderController } from '../../../../components/reorder/createReorderController';
 import { ReorderableList } from '../../../../components/reorder/ReorderableList';
@@ -10,6 +9,7 @@ import { useStripTabIds } from '../../../../features/tabs/useStripTabIds';
 import { getActiveTabId } from '../../../../features/view-state/viewState';
 import { t } from '../../../../i18n';
 import { HAS_TOUCH_SCREEN } from '../../../../platform/touchInput';
+import { View } from '../../../../platform/View';
 import { useDatabaseState, useRuntime } from '../../../../runtime/RuntimeContext';
 import { useNoteDropTarget } from '../../hooks/useNoteDropTarget';
 import { useRenderedTabIds } from '../../hooks/useRenderedTabIds';
