@@ -12,7 +12,7 @@ export const ColorDot = memo(function ColorDot({
   const backgroundColor = getTabColor(colorIndex);
   return (
     <View
-      className="web:static"
+      className="web:static web:z-auto"
       style={{ width: size, height: size, borderRadius: size / 2, backgroundColor }}
     />
   );

@@ -12,7 +12,6 @@ import {
 } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { useTheme } from '../../design/theme';
 import { RADII, SHADOWS } from '../../design/tokens';
 import { DragArea } from '../../platform/DragArea';
@@ -20,7 +19,8 @@ import type { DragAreaProps, DragHandlers } from '../../platform/dragTypes';
 import { TransitionView } from '../../platform/TransitionView';
 import { View, type ViewProps } from '../../platform/View';
 import {
-  selectIsItemAnimated,
+  hasTransition,
+  selectItemMotion,
   selectItemTranslation,
   type ReorderController,
 } from './createReorderController';
@@ -78,14 +78,9 @@ const ReorderItem = memo(function ReorderItem({
   renderItem,
 }: ReorderItemProps): ReactNode {
   const { colors } = useTheme();
-  const { translation, isAnimated, isLifted } = useStore(
-    controller.store,
-    useShallow((state) => ({
-      translation: selectItemTranslation(state, id),
-      isAnimated: selectIsItemAnimated(state, id),
-      isLifted: (state.drag ?? state.drop)?.id === id,
-    })),
-  );
+  const translation = useStore(controller.store, (state) => selectItemTranslation(state, id));
+  const motion = useStore(controller.store, (state) => selectItemMotion(state, id));
+  const isLifted = motion === 'dragged' || motion === 'dropping';
   const registerView = useCallback(
     (view: View | null) => controller.registerItem(id, view),
     [controller, id],
@@ -95,10 +90,10 @@ const ReorderItem = memo(function ReorderItem({
       ref={registerView}
       testID="reorder-item"
       collapsable={false}
-      isAnimated={isAnimated}
+      isAnimated={hasTransition(motion)}
       style={[
         // A transform on every resting item would slow each repaint of the list.
-        (isAnimated || isLifted) && {
+        motion !== 'none' && {
           transform: [
             controller.isHorizontal ? { translateX: translation } : { translateY: translation },
           ],

@@ -13,7 +13,7 @@ export interface ListMeasurer {
   registerScrollView(view: ScrollView | null): void;
   trackScroll(event: NativeScrollEvent): void;
   /** In content coordinates, ignoring transforms. */
-  measureItem(id: string): Extent;
+  measureItems(): ReadonlyMap<string, Extent>;
   /** In window coordinates. */
   measureViewport(): Extent;
   findItemAt(point: Point): string | undefined;
@@ -52,7 +52,7 @@ export function createListMeasurer(isHorizontal: boolean): ListMeasurer {
     registerContent: (view) => void (content = view),
     registerScrollView: (view) => void (scrollView = view),
     trackScroll: (event) => void (scrollOffset = event.contentOffset[axis]),
-    measureItem: (id) => measureView(items.get(id)),
+    measureItems: () => new Map([...items].map(([id, view]) => [id, measureView(view)])),
     measureViewport: () => ({
       start: viewport?.getBoundingClientRect()[axis] ?? 0,
       size: measureView(viewport).size,

@@ -19,6 +19,9 @@ interface Drag {
   extents: Extent[];
   fromIndex: number;
   toIndex: number;
+  /** The range that `toIndex` has covered. An item outside it has not moved. */
+  minToIndex: number;
+  maxToIndex: number;
   translation: number;
 }
 
@@ -51,9 +54,19 @@ export function selectItemTranslation({ drag, drop }: ReorderState, id: string):
   return getDisplacement(drag.extents, drag.indexById.get(id) ?? -1, drag.fromIndex, drag.toIndex);
 }
 
+type ItemMotion = 'none' | 'dragged' | 'displaced' | 'dropping';
+
 /** An item follows the pointer, and jumps to its reordered position, without a transition. */
-export function selectIsItemAnimated({ drag, drop }: ReorderState, id: string): boolean {
-  return drag ? drag.id !== id : drop?.id === id && drop.translation === 0;
+export function hasTransition(motion: ItemMotion): boolean {
+  return motion === 'displaced' || motion === 'dropping';
+}
+
+export function selectItemMotion({ drag, drop }: ReorderState, id: string): ItemMotion {
+  if (drop?.id === id) return drop.translation === 0 ? 'dropping' : 'dragged';
+  if (!drag) return 'none';
+  if (drag.id === id) return 'dragged';
+  const index = drag.indexById.get(id) ?? -1;
+  return index >= drag.minToIndex && index <= drag.maxToIndex ? 'displaced' : 'none';
 }
 
 export function createReorderController(direction: 'horizontal' | 'vertical'): ReorderController {
@@ -79,7 +92,9 @@ export function createReorderController(direction: 'horizontal' | 'vertical'): R
     if (translation === drag.translation) return;
     const toIndex = findDropIndex(extents, fromIndex, translation);
     if (toIndex !== drag.toIndex) playHaptic('tick');
-    store.setState({ drag: { ...drag, translation, toIndex } });
+    const minToIndex = Math.min(drag.minToIndex, toIndex);
+    const maxToIndex = Math.max(drag.maxToIndex, toIndex);
+    store.setState({ drag: { ...drag, translation, toIndex, minToIndex, maxToIndex } });
   }
 
   function runAutoScroll(viewport: Extent, previousTime?: number): void {
@@ -114,9 +129,20 @@ export function createReorderController(direction: 'horizontal' | 'vertical'): R
       };
       const fromIndex = ids.indexOf(id);
       const indexById = new Map(ids.map((itemId, index) => [itemId, index]));
-      const extents = ids.map(measurer.measureItem);
+      const extentById = measurer.measureItems();
+      const extents = ids.map((itemId) => extentById.get(itemId) ?? { start: 0, size: 0 });
       store.setState({
-        drag: { id, ids, indexById, extents, fromIndex, toIndex: fromIndex, translation: 0 },
+        drag: {
+          id,
+          ids,
+          indexById,
+          extents,
+          fromIndex,
+          toIndex: fromIndex,
+          minToIndex: fromIndex,
+          maxToIndex: fromIndex,
+          translation: 0,
+        },
         drop: null,
       });
       playHaptic('longPress');

@@ -213,8 +213,9 @@ export class NoteEditor {
 
   private publishFlags(): void {
     const state = this.store.getState();
-    const nextState = { ...state, ...this.deriveFlags(this.buffer.listSections()) };
-    if (!shallow(state, nextState)) this.store.setState(nextState);
+    const flags = this.deriveFlags(this.buffer.listSections());
+    const names = Object.keys(flags) as (keyof EditorFlags)[];
+    if (names.some((name) => flags[name] !== state[name])) this.store.setState(flags);
   }
 
   private publishState(): void {

@@ -16,11 +16,11 @@
 }
 
 .block-scroll-list > * {
+  display: block;
   contain: content;
 }
 
 .text-area {
-  position: relative;
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
 }
 
@@ -65,13 +65,17 @@
 
 @supports (field-sizing: content) {
   .text-area-mirror {
-    position: absolute;
-    top: 0;
+    height: 0;
+    overflow: clip;
   }
 }
 
 /* Without field-sizing, a permanent mirror gives the field its height. */
 @supports not (field-sizing: content) {
+  .text-area {
+    position: relative;
+  }
+
   .text-area > textarea {
     position: absolute;
     height: 100%;

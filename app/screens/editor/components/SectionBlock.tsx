@@ -52,7 +52,7 @@ export const SectionBlock = memo(function SectionBlock({
 }: SectionProps & { isConflictCopy: boolean }): ReactNode {
   return (
     <View testID="section" className={`px-4 ${isConflictCopy ? 'bg-warning' : 'bg-background'}`}>
-      <View className="border-t border-border pr-9">
+      <View className="border-t border-border pr-9 web:static">
         <EditorField
           editor={editor}
           recordId={sectionId}

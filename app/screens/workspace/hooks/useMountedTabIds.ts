@@ -1,53 +1,50 @@
 import { startTransition, useEffect, useState } from 'react';
+import { getViewStore } from '../../../features/view-state/viewState';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { getPressedTabStore } from '../pressedTabStore';
 
-const RECENT_TAB_COUNT = 4;
+const RECENT_TAB_COUNT = 3;
 /** Lets the switch paint and the underline slide before other pages mount or unmount. */
 const SETTLE_DELAY_MS = 250;
 
-interface MountedTabs {
-  /** Most recent first. */
-  visitedIds: string[];
-  preloadedIds: string[];
+function addTabId(tabIds: string[], tabId: string): string[] {
+  return tabIds.includes(tabId) ? tabIds : [...tabIds, tabId];
 }
 
 /**
- * Returns the active tab, the few before it, a pressed one and, after a delay, its two neighbours. They are sorted by
- * id, because a view that moves among its siblings loses its scroll offset.
+ * Returns the active tab, the few before it, a pressed one and, after a delay, its two neighbours.
+ * They are sorted by id, because a view that moves among its siblings loses its scroll offset.
  */
 export function useMountedTabIds(
   activeTabId: string,
   previousId?: string,
   nextId?: string,
 ): string[] {
-  const [mounted, setMounted] = useState<MountedTabs>({
-    visitedIds: [activeTabId],
-    preloadedIds: [],
-  });
-  if (mounted.visitedIds[0] !== activeTabId) {
-    setMounted({ ...mounted, visitedIds: [...new Set([activeTabId, ...mounted.visitedIds])] });
-  }
+  const runtime = useRuntime();
+  const [mountedIds, setMountedIds] = useState([activeTabId]);
+  if (!mountedIds.includes(activeTabId)) setMountedIds([...mountedIds, activeTabId]);
+
   useEffect(() => {
-    const settleMountedTabs = (): void =>
-      setMounted(({ visitedIds }) => ({
-        visitedIds: visitedIds.slice(0, RECENT_TAB_COUNT),
-        preloadedIds: [previousId, nextId].filter((id) => id !== undefined),
-      }));
-    const timer = setTimeout(() => startTransition(settleMountedTabs), SETTLE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [activeTabId, previousId, nextId]);
-  const pressedTabStore = getPressedTabStore(useRuntime());
-  useEffect(() => {
-    const preloadTab = (tabId: string): void =>
-      setMounted((current) =>
-        current.visitedIds.includes(tabId)
-          ? current
-          : { ...current, preloadedIds: [...current.preloadedIds, tabId] },
-      );
-    return pressedTabStore.subscribe(
-      ({ tabId }) => tabId && startTransition(() => preloadTab(tabId)),
+    function settleTabIds(tabIds: string[]): string[] {
+      const requiredIds = [activeTabId, previousId, nextId].filter((id) => id !== undefined);
+      const recentIds = getViewStore(runtime).getState().recentTabIds.slice(0, RECENT_TAB_COUNT);
+      return requiredIds
+        .reduce(addTabId, tabIds)
+        .filter((id) => requiredIds.includes(id) || recentIds.includes(id));
+    }
+    const timer = setTimeout(
+      () => startTransition(() => setMountedIds(settleTabIds)),
+      SETTLE_DELAY_MS,
     );
-  }, [pressedTabStore]);
-  return [...new Set([activeTabId, ...mounted.visitedIds, ...mounted.preloadedIds])].sort();
+    return () => clearTimeout(timer);
+  }, [runtime, activeTabId, previousId, nextId]);
+
+  useEffect(
+    () =>
+      getPressedTabStore(runtime).subscribe(
+        ({ tabId }) => tabId && startTransition(() => setMountedIds((ids) => addTabId(ids, tabId))),
+      ),
+    [runtime],
+  );
+  return [...mountedIds].sort();
 }

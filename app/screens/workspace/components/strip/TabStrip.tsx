@@ -16,9 +16,8 @@ import { useRenderedTabIds } from '../../hooks/useRenderedTabIds';
 import { useStripKeyboard } from '../../hooks/useStripKeyboard';
 import { AllTabsButton } from '../AllTabsButton';
 import { EdgeFade } from './EdgeFade';
-import { StripNameField } from './StripNameField';
+import { StripOverlay } from './StripOverlay';
 import { StripTab } from './StripTab';
-import { TabUnderline } from './TabUnderline';
 
 export function TabStrip({ isWide }: { isWide: boolean }): ReactNode {
   const runtime = useRuntime();
@@ -30,7 +29,10 @@ export function TabStrip({ isWide }: { isWide: boolean }): ReactNode {
   const [contentWidth, setContentWidth] = useState(0);
   const [isClippedLeft, setIsClippedLeft] = useState(false);
   const [isClippedRight, setIsClippedRight] = useState(false);
-  const layoutKey = useMemo(() => [tabs, contentWidth], [tabs, contentWidth]);
+  const layoutKey = useMemo(
+    () => [tabs, renderedTabIds, contentWidth],
+    [tabs, renderedTabIds, contentWidth],
+  );
   useNoteDropTarget(controller);
 
   const renderTab = useCallback(
@@ -75,10 +77,9 @@ export function TabStrip({ isWide }: { isWide: boolean }): ReactNode {
             updateClippedEdges();
           }}
         >
-          <TabUnderline controller={controller} layoutKey={layoutKey} />
-          <StripNameField
+          <StripOverlay
             controller={controller}
-            tabIds={tabIds}
+            tabCount={tabIds.length}
             layoutKey={layoutKey}
             focusTab={focusTab}
           />

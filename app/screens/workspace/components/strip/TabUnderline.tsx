@@ -1,16 +1,16 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import {
-  selectIsItemAnimated,
+  hasTransition,
+  selectItemMotion,
   selectItemTranslation,
   type ReorderController,
 } from '../../../../components/reorder/createReorderController';
+import type { Extent } from '../../../../components/reorder/reorderGeometry';
 import { selectTab } from '../../../../data/selectors';
 import { getTabColor } from '../../../../design/tokens';
-import { useViewState } from '../../../../features/view-state/useViewState';
 import { TransitionView } from '../../../../platform/TransitionView';
 import { useDatabaseState } from '../../../../runtime/RuntimeContext';
-import { useTabExtent } from '../../hooks/useTabExtent';
 
 /** The underline is scaled from this width, so that its motion needs no layout. */
 const BASE_WIDTH = 100;
@@ -18,21 +18,17 @@ const TAB_PADDING = 12;
 
 interface TabUnderlineProps {
   controller: ReorderController;
-  layoutKey: unknown;
+  tabId: string;
+  extent: Extent;
 }
 
-/** Marks the active tab and keeps it in view. */
-export function TabUnderline({ controller, layoutKey }: TabUnderlineProps): ReactNode {
-  const tabId = useViewState((state) => state.activeTabId);
+export function TabUnderline({ controller, tabId, extent }: TabUnderlineProps): ReactNode {
   const color = useDatabaseState((state) => selectTab(state, tabId)?.color ?? 0);
-  const extent = useTabExtent(controller, tabId, layoutKey);
   const translation = useStore(controller.store, (state) => selectItemTranslation(state, tabId));
   const isAnimated = useStore(
     controller.store,
-    (state) => !(state.drag ?? state.drop) || selectIsItemAnimated(state, tabId),
+    (state) => !(state.drag ?? state.drop) || hasTransition(selectItemMotion(state, tabId)),
   );
-  useLayoutEffect(() => controller.revealItem(tabId, true), [controller, tabId]);
-  if (!extent) return null;
 
   return (
     <TransitionView
