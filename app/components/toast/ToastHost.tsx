@@ -2,24 +2,30 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { SHADOWS } from '../../design/tokens';
+import { useIsWideLayout } from '../../design/layout';
+import { LIST_WIDTH, RAIL_WIDTH, SHADOWS } from '../../design/tokens';
 import { TransitionView } from '../../platform/TransitionView';
 import { View } from '../../platform/View';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { hideToast, runToastAction, toastStore, type Toast } from './toastStore';
+import { expireToast, hideToast, runToastAction, toastStore, type Toast } from './toastStore';
 
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 10_000;
 /** Clears the bottom bar and the floating button. */
-const BOTTOM_OFFSET = 144;
+const NARROW_POSITION = { left: 0, right: 0, marginBottom: 144 };
+/** At the foot of the note list, where it covers none of the Editor. */
+const WIDE_POSITION = { left: RAIL_WIDTH, width: LIST_WIDTH, marginBottom: 16 };
 
 function ToastPill({ toast }: { toast: Toast }): ReactNode {
   const { message, detail, action } = toast;
   useEffect(() => {
     // A no-op in browsers, where the host's status role announces the content.
     AccessibilityInfo.announceForAccessibility([toast.message, toast.detail].join(' ').trim());
-    const timer = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    const timer = setTimeout(
+      () => expireToast(toast),
+      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -61,14 +67,15 @@ function ToastPill({ toast }: { toast: Toast }): ReactNode {
 export function ToastHost(): ReactNode {
   const toast = useStore(toastStore, (state) => state.toast);
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
   useEffect(() => hideToast, []);
   return (
     <View
       testID="toast"
       role="status"
       pointerEvents="box-none"
-      className="absolute inset-x-4 flex-row justify-center"
-      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+      className="absolute flex-row justify-center px-4"
+      style={[isWide ? WIDE_POSITION : NARROW_POSITION, { bottom: insets.bottom }]}
     >
       {toast && (
         <TransitionView fadesIn pointerEvents="box-none" style={{ flexShrink: 1 }}>

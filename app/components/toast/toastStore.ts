@@ -18,6 +18,11 @@ export function hideToast(): void {
   toastStore.setState({ toast: null });
 }
 
+/** Hides `toast`, unless another one has replaced it. */
+export function expireToast(toast: Toast): void {
+  if (toastStore.getState().toast === toast) hideToast();
+}
+
 export function showUndoToast(message: string, onUndo: () => unknown): void {
   showToast({ message, action: { label: t('common.undo'), onPress: onUndo } });
 }
