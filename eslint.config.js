@@ -51,4 +51,18 @@ module.exports = defineConfig([
     ignores: ['**/*.web.*', '**/web/**', '**/*.test.*'],
     rules: { 'no-restricted-globals': ['error', ...BROWSER_GLOBALS] },
   },
+  {
+    files: ['app/**/*.tsx'],
+    ignores: ['app/platform/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'Text', 'View'],
+          message: 'Use Touchable, Text or app/platform/View.',
+        },
+      ],
+    },
+  },
 ]);

@@ -8,6 +8,7 @@ import {
   expectRowTitles,
   expectTabNames,
   openWorkspace,
+  runMenuActions,
   startMouseDrag,
 } from './support/workspace';
 
@@ -215,4 +216,10 @@ test('tabs and notes have URLs, the title names the project, and Back closes a p
   await page.goto(noteUrl);
   await expectActiveTab(page, 'Bravo');
   await expect(getField(page, 'Title')).toHaveValue('Bravo 2');
+});
+
+test('the active tab returns into view after a distant tab is deleted', async ({ page }) => {
+  await openWorkspace(page, buildNumberedTabs(30));
+  await runMenuActions(getTab(page, 'Tab 30'), 'Delete', 'Delete');
+  await expectActiveTab(page, 'Tab 1');
 });

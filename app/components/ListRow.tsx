@@ -36,7 +36,7 @@ export function ListRow({
     <>
       {icon ? <Icon name={icon} size={22} color={iconColor ?? color} /> : leading}
       <View className="flex-1 items-start">
-        <Text color={color} className="max-w-full">
+        <Text color={color} numberOfLines={3} className="max-w-full">
           {label}
         </Text>
         {detail !== undefined && (

@@ -1,4 +1,5 @@
 import {
+  startTransition,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -48,9 +49,10 @@ export function WindowedList<T>({
   const endIndex = Math.min(items.length, firstVisibleIndex + visibleRowCount + overscan);
   const startIndex = Math.max(0, endIndex - visibleRowCount - 2 * overscan);
 
+  const hasScrolledRef = useRef(false);
   const resetOffset = useEffectEvent(() => {
     // Scrolling forces a layout, which a list that has never left the top can skip.
-    if (initialOffset.y > 0 || overscan > 0)
+    if (initialOffset.y > 0 || hasScrolledRef.current)
       scrollRef.current?.scrollTo({ ...initialOffset, animated: false });
   });
   useLayoutEffect(() => resetOffset(), [resetKey]);
@@ -73,8 +75,11 @@ export function WindowedList<T>({
       onScrollBeginDrag={growOverscan}
       onScroll={({ nativeEvent }) => {
         const rowOffset = Math.max(0, nativeEvent.contentOffset.y / rowHeight);
-        setFirstVisibleIndex(Math.floor(rowOffset));
-        growOverscan();
+        hasScrolledRef.current = true;
+        startTransition(() => {
+          setFirstVisibleIndex(Math.floor(rowOffset));
+          growOverscan();
+        });
         onRowOffsetChange?.(rowOffset);
       }}
     >

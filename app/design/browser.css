@@ -4,6 +4,10 @@ html {
   -webkit-font-smoothing: antialiased;
 }
 
+::selection {
+  background: color-mix(in srgb, var(--color-primary) 30%, transparent);
+}
+
 :focus-visible {
   outline: 2px solid var(--color-primary);
   outline-offset: -2px;
@@ -85,6 +89,10 @@ textarea:focus-visible,
   /* Unlike hidden, this makes no scroll container, each of which slows every frame. */
   overflow: clip;
   text-overflow: ellipsis;
+}
+
+.text-center {
+  text-wrap-style: balance;
 }
 
 .text-one-line {

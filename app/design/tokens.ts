@@ -83,3 +83,7 @@ export const SHADOWS = {
 export const MOTION_DURATION_MS = 200;
 export const FADE_DURATION_MS = 150;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
+export const PANEL_LAYOUT_MIN_SIZE = 600;
+/** The side rail and the note list of a wide layout. */
+export const RAIL_WIDTH = 76;
+export const LIST_WIDTH = 360;

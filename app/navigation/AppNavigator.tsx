@@ -1,9 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { StackNavigationOptions } from '@react-navigation/stack';
 import { useMemo, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { closeMenus } from '../components/dialog/dialogStore';
-import { useIsWideLayout } from '../design/layout';
+import { useIsPanelLayout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { createStack } from './createStack';
@@ -22,16 +21,16 @@ const SCREEN_OPTIONS: StackNavigationOptions = {
 
 const PRESENTATION_OPTIONS = {
   // A phone gives the screen below an unanimated one display: none, which discards scroll offsets.
-  main: { animation: Platform.OS === 'web' ? 'none' : 'fade', gestureEnabled: false },
+  main: { animation: 'fade', gestureEnabled: false },
   page: {},
-  modal: { animation: Platform.OS === 'web' ? 'none' : 'slide_from_bottom', gestureEnabled: false },
+  modal: { animation: 'slide_from_bottom', gestureEnabled: false },
   panel: { animation: 'none', presentation: 'transparentModal', gestureEnabled: false },
 } satisfies Record<string, StackNavigationOptions>;
 
 export function AppNavigator(): ReactNode {
   const { apiBaseUrl } = useRuntime().services;
   const { colors, colorScheme } = useTheme();
-  const isWide = useIsWideLayout();
+  const hasPanels = useIsPanelLayout();
   const linking = useMemo(() => createLinkingOptions(apiBaseUrl), [apiBaseUrl]);
   const theme = useMemo(
     () => ({
@@ -57,7 +56,7 @@ export function AppNavigator(): ReactNode {
             name={name}
             component={component}
             options={
-              PRESENTATION_OPTIONS[isWide && presentation === 'modal' ? 'panel' : presentation]
+              PRESENTATION_OPTIONS[hasPanels && presentation === 'modal' ? 'panel' : presentation]
             }
           />
         ))}

@@ -5,6 +5,7 @@ import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useIsWideLayout } from '../design/layout';
+import { RAIL_WIDTH } from '../design/tokens';
 import { t } from '../i18n';
 import { useIsKeyboardVisible } from '../platform/useIsKeyboardVisible';
 import { View } from '../platform/View';
@@ -66,7 +67,8 @@ export function MainLayout({
           <View
             role="navigation"
             aria-label={t('navigation.label')}
-            className="min-w-[76px] gap-2 border-r border-border bg-surface px-1 pb-2"
+            className="gap-2 border-r border-border bg-surface px-1 pb-2"
+            style={{ minWidth: RAIL_WIDTH }}
           >
             <View className="h-12 items-center justify-center">
               <Logo size={30} />

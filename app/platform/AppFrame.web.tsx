@@ -1,8 +1,9 @@
 import '../design/browser.css';
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../design/theme';
 import { View } from './View';
+import { recoverLostFocus } from './web/lostFocus';
 
 /** The window dimensions are those of the visual viewport, which excludes an on-screen keyboard. */
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {
@@ -14,5 +15,6 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
       meta.setAttribute('content', colors.background);
     }
   }, [colorScheme, colors]);
+  useEffect(() => recoverLostFocus(), []);
   return <View style={{ flex: 1, maxHeight: height }}>{children}</View>;
 }

@@ -11,8 +11,8 @@ export interface PressAreaProps
   extends
     AccessibilityProps,
     Pick<ViewProps, 'className' | 'testID' | 'onContextMenu' | 'onKeyDown'> {
-  /** `isDoubleClick` is true for the second click of a mouse. */
-  onPress?: (press: { isDoubleClick: boolean }) => unknown;
+  /** Only a desktop tells the second click of a mouse, and a key, from an ordinary press. */
+  onPress?: (press: { isDoubleClick?: boolean; isKeyboard?: boolean }) => unknown;
   onPressIn?: () => void;
   onLongPress?: () => void;
   disabled?: boolean;
@@ -22,6 +22,8 @@ export interface PressAreaProps
   keepsFieldFocus?: boolean;
   /** Desktop only: makes this a link that opens in a new window. */
   href?: string;
+  /** Desktop only; see `moveListFocus`. */
+  isListItem?: true;
   /** Desktop only. */
   tooltip?: string;
   style?: Pick<ViewStyle, 'boxShadow'>;
@@ -34,7 +36,8 @@ export function PressArea({
   tabIndex: _tabIndex,
   tooltip: _tooltip,
   keepsFieldFocus: _keepsFieldFocus,
+  isListItem: _isListItem,
   ...props
 }: PressAreaProps): ReactNode {
-  return <Pressable role="button" {...props} onPress={() => onPress?.({ isDoubleClick: false })} />;
+  return <Pressable role="button" {...props} onPress={() => onPress?.({})} />;
 }

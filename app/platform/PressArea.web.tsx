@@ -21,6 +21,7 @@ export function PressArea({ ref, onPress, onLongPress, ...props }: PressAreaProp
       className={`press-area ${props.className ?? ''}`}
       style={props.style as CSSProperties}
       data-testid={props.testID}
+      data-list-item={props.isListItem}
       disabled={props.disabled}
       // Without the attribute, Safari focuses a button neither on click nor on Tab.
       tabIndex={props.tabIndex ?? 0}
@@ -28,6 +29,7 @@ export function PressArea({ ref, onPress, onLongPress, ...props }: PressAreaProp
       onClick={({ detail, nativeEvent }) =>
         onPress?.({
           isDoubleClick: detail === 2 && (nativeEvent as PointerEvent).pointerType !== 'touch',
+          isKeyboard: detail === 0,
         })
       }
       onMouseDown={props.keepsFieldFocus ? (event) => event.preventDefault() : undefined}

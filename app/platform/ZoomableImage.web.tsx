@@ -23,14 +23,14 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
         onClick={({ nativeEvent }) =>
           setFocus(isZoomed ? null : { x: nativeEvent.offsetX, y: nativeEvent.offsetY })
         }
-        className={`block ${isZoomed ? 'cursor-zoom-out' : 'cursor-zoom-in'}`}
+        className={`block border-0 bg-transparent p-0 ${isZoomed ? 'cursor-zoom-out' : 'cursor-zoom-in'}`}
         style={{ width: size, height: size }}
       >
         <img
           alt=""
           src={uri}
           onError={onError}
-          className={`pointer-events-none h-full w-full ${isZoomed ? 'object-contain' : 'object-scale-down'}`}
+          className={`pointer-events-none block h-full w-full ${isZoomed ? 'object-contain' : 'object-scale-down'}`}
         />
       </button>
     </div>

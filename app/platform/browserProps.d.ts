@@ -7,6 +7,7 @@ declare module 'react-native' {
     inert?: boolean;
     onContextMenu?: (event: { preventDefault(): void }) => void;
     onKeyDown?: (event: KeyboardEvent) => void;
+    onKeyDownCapture?: (event: KeyboardEvent) => void;
     onWheel?: (event: WheelEvent) => void;
     'aria-current'?: boolean | 'page';
     'aria-invalid'?: boolean;

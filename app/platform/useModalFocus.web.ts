@@ -1,5 +1,6 @@
 import { useEffect, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
+import { isCovered } from './web/lostFocus';
 
 const TABBABLE_SELECTOR =
   ':is(a[href], button, input, textarea, [tabindex]):not([disabled], [tabindex="-1"])';
@@ -12,10 +13,6 @@ function wrapTabFocus(container: HTMLElement, event: KeyboardEvent): void {
     event.preventDefault();
     elements[0]?.focus();
   }
-}
-
-function isCovered(element: Element): boolean {
-  return element.closest('[aria-hidden=true]') !== null;
 }
 
 export function useModalFocus(containerRef: RefObject<View | null>, isEnabled = true): void {

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { TransitionView } from '../../platform/TransitionView';
@@ -11,13 +11,19 @@ import { ModalLayer } from './ModalLayer';
 function Dialog({ entry }: { entry: DialogEntry }): ReactNode {
   const { title, message, isDismissible = true, renderContent, renderFooter, close } = entry;
   const dismissDialog = (): void => (isDismissible ? close() : undefined);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight > viewportHeight + 1;
   useDismissRequest(true, dismissDialog);
   return (
     <ModalLayer label={title} onDismiss={dismissDialog} className="max-w-[360px] bg-elevated">
       <ScrollView
         className="grow-0"
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="px-4 pb-3 pt-5"
+        contentContainerClassName="px-4 pt-5"
+        persistentScrollbar
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         <Text
           role="heading"
@@ -34,7 +40,13 @@ function Dialog({ entry }: { entry: DialogEntry }): ReactNode {
         )}
         <View className="mt-2">{renderContent?.(close)}</View>
       </ScrollView>
-      {renderFooter && <View className="gap-2 px-4 pb-4">{renderFooter(close)}</View>}
+      {renderFooter && (
+        <View
+          className={`gap-2 border-t px-4 pb-4 pt-3 ${isScrollable ? 'border-border' : 'border-transparent'}`}
+        >
+          {renderFooter(close)}
+        </View>
+      )}
     </ModalLayer>
   );
 }
@@ -62,8 +74,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
           fadesIn
           key={entry.id}
           collapsable={false}
-          style={StyleSheet.absoluteFill}
-
+          style={[StyleSheet.absoluteFill, entry !== dialogs.at(-1) && { opacity: 0 }]}
           aria-hidden={entry !== dialogs.at(-1)}
         >
           <Dialog entry={entry} />

@@ -76,6 +76,6 @@ export function applyEditorRequest(editor: NoteEditor): void {
     // On a phone the keyboard would cover half of what the user searched for.
     editor.moveCursor(buildBodyCursor(target.sectionId, target.start, target.end), isWideLayout());
   } else if (lastSection) {
-    editor.moveCursor(buildEndCursor(lastSection), true);
+    editor.moveCursor(editor.getCursor() ?? buildEndCursor(lastSection), true);
   }
 }

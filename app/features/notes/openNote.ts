@@ -9,8 +9,8 @@ import { createDraftNote } from './createNote';
 
 /** Where the Editor starts, instead of at the tab's stored position. */
 export type EditorTarget =
-  /** Focus the end of the last body. */
-  | { kind: 'newNote' }
+  /** Focus the stored cursor, or else the end of the last body. */
+  | { kind: 'typing' }
   /** Scroll to a search match. The offsets are in the body; both are 0 for a match in the heading. */
   | { kind: 'match'; sectionId: string; start: number; end: number };
 
@@ -51,7 +51,7 @@ export function openNewNote(runtime: AppRuntime, tabId: string): Promise<void> {
   // The open draft has to be stored first, so that the new note is positioned above it.
   runtime.database.flushInput();
   return createDraftNote(runtime.database, tabId).then(
-    (noteId) => showLoadedNote(runtime, noteId, { kind: 'newNote' }),
+    (noteId) => showLoadedNote(runtime, noteId, { kind: 'typing' }),
     reportReadError,
   );
 }

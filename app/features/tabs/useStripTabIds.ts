@@ -1,7 +1,8 @@
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 import { selectStripTabs } from '../../data/selectors';
 import { useDatabaseState } from '../../runtime/RuntimeContext';
 
 export function useStripTabIds(): string[] {
-  return useDatabaseState(useShallow((state) => selectStripTabs(state).map(({ id }) => id)));
+  const tabs = useDatabaseState(selectStripTabs);
+  return useMemo(() => tabs.map(({ id }) => id), [tabs]);
 }

@@ -7,6 +7,7 @@ import {
   type CSSProperties,
   type ReactNode,
 } from 'react';
+import { isFocusLost } from '../web/lostFocus';
 import type { TextAreaProps, TextRange } from './types';
 import { isolateKeystrokes } from './web/isolateKeystrokes';
 import { convertToTextOffset, convertToValueOffset, normalizeLineEndings } from './web/lineEndings';
@@ -16,14 +17,6 @@ import { fitHeightToText, measureCaret } from './web/textMirror';
 const IME_KEY_CODE = 229;
 /** WebKit substitutes quotes and dashes wherever spell checking is on. */
 const IS_WEBKIT = navigator.vendor.startsWith('Apple');
-
-function isFocusIdle(): boolean {
-  const { activeElement, body } = document;
-  return (
-    (activeElement === body || Boolean(activeElement?.closest('[inert], [data-page=hidden]'))) &&
-    matchMedia('(pointer: fine)').matches
-  );
-}
 
 /** The DOM owns the text, so typing renders no component. */
 export function TextArea({
@@ -71,7 +64,7 @@ export function TextArea({
         fitHeightToText(textarea);
         setSelection(selection);
       },
-      focusIfIdle: () => isFocusIdle() && focus(),
+      focusIfIdle: () => isFocusLost() && matchMedia('(pointer: fine)').matches && focus(),
       isComposing: () => isComposingRef.current,
       measureCaret: (onMeasured) => onMeasured(measureCaret(textarea)),
     };

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../components/Text';
 import { useIsWideLayout } from '../../design/layout';
+import { LIST_WIDTH } from '../../design/tokens';
 import { PlanBanner } from '../../features/billing/PlanBanner';
 import { ImportDropZone } from '../../features/import-export/components/ImportDropZone';
 import { StorageBanner } from '../../features/storage-status/StorageBanner';
@@ -22,14 +23,12 @@ import { WorkspaceLocation } from './components/WorkspaceLocation';
 import { useIsSelecting } from './hooks/useIsSelecting';
 import { useWorkspaceShortcuts } from './hooks/useWorkspaceShortcuts';
 
-const WIDE_LIST_WIDTH = 360;
-
 function Workspace(): ReactNode {
   const isWide = useIsWideLayout();
   const isSelecting = useIsSelecting();
   const insets = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width;
-  const listWidth = isWide ? WIDE_LIST_WIDTH : windowWidth - insets.left - insets.right;
+  const listWidth = isWide ? LIST_WIDTH : windowWidth - insets.left - insets.right;
   useWorkspaceShortcuts();
 
   return (
@@ -44,10 +43,11 @@ function Workspace(): ReactNode {
         <TabStrip isWide={isWide} />
         <TabNameError location="strip" />
         <StorageBanner />
-        <SyncBanner />
         <PlanBanner />
         <View className="flex-1 flex-row">
           <View style={{ width: listWidth }}>
+            {/* It comes and goes during typing, so it must not move the Editor. */}
+            <SyncBanner />
             <ImportDropZone>
               <TabPager width={listWidth} isWide={isWide} />
             </ImportDropZone>

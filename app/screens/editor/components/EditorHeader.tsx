@@ -22,7 +22,7 @@ function StatusLine({ editor }: { editor: NoteEditor }): ReactNode {
   const count = useStore(editor.store, (state) => state.characterCount);
   const saveState = useStore(editor.store, (state) => state.saveState);
   return (
-    <View testID="editor-status" className="flex-row">
+    <View testID="editor-status" className="shrink flex-row">
       <Text variant="caption" color="textMuted" numberOfLines={1} className="shrink">
         {t('common.characterCount', { count })}
       </Text>
@@ -74,29 +74,26 @@ export const EditorHeader = memo(function EditorHeader({
 }: EditorHeaderProps): ReactNode {
   const tab = useDatabaseState((state) => selectTab(state, state.notes.get(editor.noteId)?.tabId));
   const isNarrow = !useHasCaptionWidth(STATUS_WIDTH, CONTROLS_WIDTH);
+  const labels = (
+    <>
+      <View className={`flex-row items-center gap-1.5 ${isNarrow ? 'flex-1' : ''}`}>
+        <ColorDot colorIndex={tab?.color ?? 0} />
+        <Text
+          role="heading"
+          aria-level={onBack ? 1 : 2}
+          variant="label"
+          numberOfLines={1}
+          className="shrink font-semibold"
+        >
+          {tab?.name}
+        </Text>
+      </View>
+      <StatusLine editor={editor} />
+    </>
+  );
   return (
     <>
-      <ScreenHeader
-        hasBorder={!isNarrow}
-        onBack={onBack}
-        title={
-          <>
-            <View className="flex-row items-center gap-1.5">
-              <ColorDot colorIndex={tab?.color ?? 0} />
-              <Text
-                role="heading"
-                aria-level={onBack ? 1 : 2}
-                variant="label"
-                numberOfLines={1}
-                className="shrink font-semibold"
-              >
-                {tab?.name}
-              </Text>
-            </View>
-            {!isNarrow && <StatusLine editor={editor} />}
-          </>
-        }
-      >
+      <ScreenHeader hasBorder={!isNarrow} onBack={onBack} title={!isNarrow && labels}>
         <HistoryButton editor={editor} direction="undo" />
         <HistoryButton editor={editor} direction="redo" />
         <IconButton icon="list-outline" label={t('editor.sections')} onPress={onOpenDrawer} />
@@ -108,8 +105,8 @@ export const EditorHeader = memo(function EditorHeader({
         />
       </ScreenHeader>
       {isNarrow && (
-        <View className="-mt-2 border-b border-border px-4 pb-2">
-          <StatusLine editor={editor} />
+        <View className="-mt-2 flex-row items-center gap-3 border-b border-border px-4 pb-2">
+          {labels}
         </View>
       )}
     </>

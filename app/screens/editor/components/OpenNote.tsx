@@ -56,7 +56,6 @@ export function OpenNote({ noteId, isActive, onBack }: OpenNoteProps): ReactNode
       <View collapsable={false} className="flex-1" inert={isCovered} aria-hidden={isCovered}>
         <EditorHeader editor={editor} onBack={onBack} onOpenDrawer={openDrawer} />
         {onBack && <StorageBanner />}
-        {onBack && <SyncBanner />}
         <NoteDocument
           ref={documentRef}
           editor={editor}
@@ -65,6 +64,8 @@ export function OpenNote({ noteId, isActive, onBack }: OpenNoteProps): ReactNode
           isCovered={isCovered}
         />
         <AttachmentStrip noteId={noteId} isActive={isShown} />
+        {/* It comes and goes during typing, so it must not move the text. */}
+        {onBack && <SyncBanner />}
         <EditorToolbar editor={editor} />
       </View>
       {drawer && isActive && (

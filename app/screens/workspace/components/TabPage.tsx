@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { selectTabName } from '../../../data/selectors';
 import { useTabViewState } from '../../../features/view-state/useViewState';
 import { updateTabViewState } from '../../../features/view-state/viewState';
+import { moveListFocus } from '../../../platform/moveListFocus';
 import { useDismissRequest } from '../../../platform/useDismissRequest';
 import { View } from '../../../platform/View';
 import { useDatabaseState, useRuntime } from '../../../runtime/RuntimeContext';
@@ -36,6 +37,7 @@ export const TabPage = memo(function TabPage({ tabId, isActive, isWide }: TabPag
       aria-label={name}
       aria-hidden={!isActive}
       collapsable={false}
+      onKeyDownCapture={moveListFocus}
       className="flex-1"
     >
       {isSelecting

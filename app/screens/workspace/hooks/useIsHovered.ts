@@ -7,7 +7,8 @@ export function useIsHovered(): [boolean, ViewProps] {
   return [
     isHovered,
     {
-      onPointerEnter: ({ nativeEvent }) => setIsHovered(nativeEvent.pointerType === 'mouse'),
+      // Unlike pointerenter, this does not fire for each row that scrolls under a resting mouse.
+      onPointerMove: ({ nativeEvent }) => setIsHovered(nativeEvent.pointerType === 'mouse'),
       onPointerLeave: () => setIsHovered(false),
     },
   ];

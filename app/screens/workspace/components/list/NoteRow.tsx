@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { Icon } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
-import { Touchable } from '../../../../components/Touchable';
+import { Touchable, type TouchableProps } from '../../../../components/Touchable';
 import { selectNoteEditedAt } from '../../../../data/selectors';
 import { selectNoteLabels } from '../../../../features/notes/noteLabels';
 import {
@@ -90,6 +90,8 @@ export const NoteRow = memo(function NoteRow({
   ];
   const toggleSelection = (): void => toggleNoteSelection(runtime, noteId);
   const showMenu = (): void => showNoteMenu(runtime, noteId);
+  const openRow: TouchableProps['onPress'] = ({ isKeyboard }) =>
+    openNote(runtime, noteId, isKeyboard ? { kind: 'typing' } : undefined);
   const hasMenuButton = isHovered && !isSelecting;
 
   const timeText = (
@@ -107,13 +109,14 @@ export const NoteRow = memo(function NoteRow({
     >
       <Touchable
         testID="note-row"
+        isListItem
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelecting ? isSelected : undefined}
         aria-current={isOpen || undefined}
         aria-label={labelParts.filter(Boolean).join(', ')}
         accessibilityActions={MENU_ACTIONS}
         onAccessibilityAction={showMenu}
-        onPress={isSelecting ? toggleSelection : (onOpen ?? (() => openNote(runtime, noteId)))}
+        onPress={isSelecting ? toggleSelection : (onOpen ?? openRow)}
         onMenu={isSelecting ? undefined : showMenu}
         className={`flex-1 justify-center pl-4 ${hasMenuButton ? 'pr-24' : 'pr-14'}`}
       >
