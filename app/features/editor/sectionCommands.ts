@@ -1,7 +1,7 @@
 import type { Section } from '../../../contract/records';
 import { truncateText } from '../../../contract/text';
 import { showActionMenu } from '../../components/dialog/showActionMenu';
-import { showToast } from '../../components/toast/toastStore';
+import { showToast, showUndoToast } from '../../components/toast/toastStore';
 import { t } from '../../i18n';
 import { announceMessage } from '../../platform/announce';
 import { reportReadError } from '../notes/openNote';
@@ -65,22 +65,17 @@ export function deleteSectionWithUndo(
   sectionId: string,
   message: string,
 ): void {
-  function restore(): void {
+  function undoDeletion(): void {
     const context = editor.prepareOperation();
     const section = editor.buffer.getStoredSection(sectionId);
     if (context && section) editor.performOperation(restoreSection(context, section));
   }
 
   editSection(editor, sectionId, deleteSection);
-  showToast({
-    message,
-    action: {
-      label: t('common.undo'),
-      // The toast can outlive the Editor, and with it the loaded content.
-      onPress: () =>
-        editor.runtime.database.loadContents([editor.noteId]).then(restore, reportReadError),
-    },
-  });
+  // The toast can outlive the Editor, and with it the loaded content.
+  showUndoToast(message, () =>
+    editor.runtime.database.loadContents([editor.noteId]).then(undoDeletion, reportReadError),
+  );
 }
 
 function copySection(editor: NoteEditor, sectionId: string): void {

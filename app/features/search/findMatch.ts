@@ -1,12 +1,7 @@
 import type { Section } from '../../../contract/records';
 import { truncateText } from '../../../contract/text';
+import type { TextRange } from '../../platform/editor/types';
 import { foldText } from './foldText';
-
-/** Offsets in UTF-16 code units of the unfolded text. */
-interface TextRange {
-  start: number;
-  end: number;
-}
 
 export interface Snippet {
   before: string;
@@ -37,6 +32,7 @@ function findSourceOffset(line: string, foldedLength: number): number {
   return getPrefix(low).length;
 }
 
+/** `term` is folded; the range is in the unfolded `text`. */
 function findRange(text: string, term: string): TextRange | undefined {
   const folded = foldText(text);
   const index = folded.indexOf(term);

@@ -13,7 +13,7 @@ function addTabId(tabIds: string[], tabId: string): string[] {
 
 /**
  * Returns the active tab, the few before it, a pressed one and, after a delay, its two neighbours.
- * They are sorted by id, because a view that moves among its siblings loses its scroll offset.
+ * They keep their order, because a view that moves among its siblings loses its scroll offset.
  */
 export function useMountedTabIds(
   activeTabId: string,
@@ -46,5 +46,5 @@ export function useMountedTabIds(
       ),
     [runtime],
   );
-  return [...mountedIds].sort();
+  return mountedIds;
 }
