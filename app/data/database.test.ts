@@ -279,6 +279,16 @@ test('a commit for a note that is not loaded throws and changes nothing', async 
   expect(await readBodies(database)).toEqual(['First', 'Second']);
 });
 
+test('unloadedNoteIds holds each stored note until it is loaded', async () => {
+  const database = await openTestDatabase({ storage: await createSeededStorage() });
+  const { unloadedNoteIds } = database.getState();
+  const [firstId, secondId] = listNoteIds(database) as [string, string];
+  const listMembers = () => [firstId, secondId, 'absent'].filter((id) => unloadedNoteIds.has(id));
+  expect([listMembers(), [...unloadedNoteIds]]).toEqual(Array(2).fill([firstId, secondId]));
+  await database.loadNotes([firstId]);
+  expect([listMembers(), [...unloadedNoteIds]]).toEqual([[secondId], [secondId]]);
+});
+
 test('purging a note leaves none of its keys or text', async () => {
   const storage = await createSeededStorage();
   const database = await openTestDatabase({ storage });

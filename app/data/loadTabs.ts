@@ -13,6 +13,7 @@ import {
 import { EMPTY_NOTE_INDEX, type DatabaseState } from './state';
 import { buildKey, TAB_INDEX_KEY, type Writes } from './storage';
 import type { StorageReader } from './storageReader';
+import { trackUnloadedNoteIds } from './unloadedNoteIds';
 
 interface LoadContext {
   state: DatabaseState;
@@ -67,8 +68,6 @@ export async function loadTabs(
   const context = { state, reader, tabIndex, repairs };
   await Promise.all([loadTabRecords(context, createRecoveredTab), loadNoteIndexes(context)]);
   if (repairs.size > 0 || !tabIndex) repairs.set(TAB_INDEX_KEY, buildTabIndex(state));
-  for (const { live, deleted } of state.noteIndexes.values()) {
-    for (const { id } of live.concat(deleted)) state.unloadedNoteIds.add(id);
-  }
+  state.unloadedNoteIds = trackUnloadedNoteIds(state);
   return repairs;
 }

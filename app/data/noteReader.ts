@@ -53,8 +53,8 @@ export function createNoteReader(
       for (const id of missingIds) {
         // A note with this id can have been inserted during the read.
         if (state.summaries.has(id)) continue;
-        const isIndexed = state.unloadedNoteIds.delete(id);
-        const note = notes.values.get(id) ?? (isIndexed ? recoverNote(id) : undefined);
+        const note =
+          notes.values.get(id) ?? (state.unloadedNoteIds.has(id) ? recoverNote(id) : undefined);
         if (note) state.notes.set(id, note);
         if (note && !notes.values.has(id)) repairs.set(buildKey('note', id), note);
         state.summaries.set(id, summaries.values.get(id) ?? buildNoteSummary(EMPTY_CONTENT));

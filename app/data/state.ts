@@ -41,7 +41,7 @@ export interface DatabaseState {
   /** Filled by `loadContents`; a bounded cache. */
   contents: Map<string, NoteContent>;
   /** Indexed notes that `loadNotes` has not read yet. */
-  unloadedNoteIds: Set<string>;
+  unloadedNoteIds: Iterable<string> & { has(noteId: string): boolean };
   /** Notes from `addDraftNote` that exist only in memory. */
   draftNoteIds: Set<string>;
 }
