@@ -1,7 +1,7 @@
 import { DAY_MS } from '../contract/limits';
 import { buildWorkspaceSeed } from '../tests/support/workspace-seed';
 import { getButton, getNoteRow, getTab, getToast, openApp, openNewNote } from './support/app';
-import { expect, test } from './support/fixtures';
+import { DESKTOP, expect, test } from './support/fixtures';
 import { getCenter, startTouch } from './support/touch';
 import {
   buildNumberedTabs,
@@ -32,6 +32,37 @@ test('All tabs filters by name, reorders by handle and offers the recent tabs', 
   await expect(recentButtons).toHaveText(['D', 'C', 'B']);
   await recentButtons.last().click();
   await expectActiveTab(page, 'B');
+});
+
+test.describe('on desktop', () => {
+  test.use(DESKTOP);
+
+  test('Enter opens the best match, and keeps the focus when there is none', async ({ page }) => {
+    await openWorkspace(page, { Website: 1, Arcade: 1, Garden: 1, Articles: 1 });
+    await runMenuActions(getTab(page, 'Arcade'), 'Archive');
+    await getButton(page, 'All tabs').click();
+    const field = page.getByRole('searchbox', { name: 'Find a tab' });
+    await field.fill('arx');
+    await field.press('Enter', { delay: 50 });
+    await expect(field).toBeFocused();
+    await page.keyboard.press('Backspace');
+    await expect(page.getByTestId('tab-row')).toHaveText([/Articles/, /Garden/, /Arcade/]);
+    await page.keyboard.press('Enter');
+    await expectActiveTab(page, 'Articles');
+  });
+
+  test('the colours are one tab stop, and arrow keys choose among them', async ({ page }) => {
+    await openWorkspace(page, { Website: 1, Thesis: 1 });
+    await getButton(page, 'All tabs').click();
+    await getButton(page, 'Options for Thesis').press('Enter');
+    await expect(page.getByRole('dialog', { name: 'Thesis' })).toBeFocused();
+    await page.keyboard.press('Tab');
+    await expect(page.getByRole('radio', { name: 'Orange', checked: true })).toBeFocused();
+    await page.keyboard.press('ArrowRight');
+    await expect(page.getByRole('radio', { name: 'Green', checked: true })).toBeFocused();
+    await page.keyboard.press('Tab');
+    await expect(getButton(page, 'Rename')).toBeFocused();
+  });
 });
 
 test('the row menu moves a tab, and focus follows it', async ({ page }) => {

@@ -142,6 +142,7 @@ test.describe('on desktop', () => {
     await getThumbnails(page).click();
     await expect(page.getByRole('heading', { name: 'No preview for this file' })).toBeVisible();
     await expect(page.locator('img[src^="blob:"]')).toHaveCount(0);
+    await expect(getButton(page, 'Download')).toBeFocused();
 
     const [download] = await Promise.all([
       page.waitForEvent('download'),

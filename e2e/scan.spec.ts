@@ -143,6 +143,20 @@ test('reads turned pages without EXIF, headlines and bullets', async ({ page, co
 test.describe('on desktop', () => {
   test.use(DESKTOP);
 
+  test('each step takes the keyboard focus', async ({ page }) => {
+    await openScanText(page);
+    await expect(getButton(page, 'Choose image')).toBeFocused();
+    await chooseImage(page, 'blank-page.jpg');
+    await expect(getButton(page, 'Retry')).toBeFocused(RECOGNITION_TIMEOUT);
+    await page.keyboard.press('Enter');
+    await expect(getButton(page, 'Choose image')).toBeFocused();
+    await getButton(page, 'Take photo').press('Enter');
+    await expect(page.getByText('Fill the frame')).toBeVisible();
+    await expect(getButton(page, 'Take photo')).toBeFocused();
+    await page.keyboard.press('Enter');
+    await expect(getField(page, 'Recognised text')).toBeFocused(RECOGNITION_TIMEOUT);
+  });
+
   test('scans a dropped chat, chosen columns and pasted code, and attaches the image', async ({
     page,
   }) => {

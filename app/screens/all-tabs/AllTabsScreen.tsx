@@ -3,8 +3,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
-import { isLive } from '../../data/selectors';
-import { foldText, parseSearchTerms } from '../../features/search/foldText';
+import { parseSearchTerms } from '../../features/search/foldText';
 import { TabNameError } from '../../features/tabs/components/TabNameError';
 import { requestNewTab, showTabInWorkspace } from '../../features/tabs/tabActions';
 import { t } from '../../i18n';
@@ -17,6 +16,7 @@ import { useDatabaseState, useRuntime } from '../../runtime/RuntimeContext';
 import { FilteredTabs } from './components/FilteredTabs';
 import { RecentTabs } from './components/RecentTabs';
 import { ReorderableTabs } from './components/ReorderableTabs';
+import { findTabs } from './findTabs';
 
 export function AllTabsScreen(): ReactNode {
   const runtime = useRuntime();
@@ -24,12 +24,8 @@ export function AllTabsScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const terms = parseSearchTerms(query);
   const isFiltering = terms.length > 0;
-  const matchingIds = useDatabaseState((state) => state.tabs)
-    .filter(
-      (tab) =>
-        isFiltering && isLive(tab) && terms.every((term) => foldText(tab.name).includes(term)),
-    )
-    .map(({ id }) => id);
+  const tabs = useDatabaseState((state) => state.tabs);
+  const matchingIds = findTabs(tabs, terms).map(({ id }) => id);
 
   function addTab(): void {
     setQuery('');
@@ -45,6 +41,7 @@ export function AllTabsScreen(): ReactNode {
         label={t('allTabs.find')}
         value={query}
         autoFocus={!HAS_TOUCH_SCREEN}
+        blurOnSubmit={HAS_TOUCH_SCREEN}
         onChangeText={setQuery}
         onSubmitEditing={() => matchingIds[0] && showTabInWorkspace(runtime, matchingIds[0])}
         className="px-4 py-3"

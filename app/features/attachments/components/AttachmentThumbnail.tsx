@@ -38,7 +38,7 @@ export function AttachmentThumbnail({ attachment }: { attachment: Attachment }):
           onLongPress={handleRemove}
           onKeyDown={({ key }) => (key === 'Delete' || key === 'Backspace') && handleRemove()}
           tooltip={fileName}
-          className={`h-14 min-w-14 items-center justify-center overflow-hidden rounded-control bg-surface ${showsImage ? 'border border-border' : 'max-w-32 gap-0.5 px-2'}`}
+          className={`h-14 min-w-14 items-center justify-center overflow-hidden rounded-control bg-surface web:focus-visible:outline-offset-2 ${showsImage ? 'border border-border' : 'max-w-32 gap-0.5 px-2'}`}
         >
           {uri !== null && (
             <View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>

@@ -6,20 +6,22 @@ import { TAB_COLORS } from '../../../design/tokens';
 import { t } from '../../../i18n';
 import { View } from '../../../platform/View';
 import { useDatabaseState, useRuntime } from '../../../runtime/RuntimeContext';
+import { useRadioGroup } from '../../keyboard/useRadioGroup';
 import { updateTab } from '../tabCommands';
 
 export function TabColorPicker({ tabId }: { tabId: string }): ReactNode {
   const runtime = useRuntime();
   const selectedColor = useDatabaseState((state) => selectTab(state, tabId)?.color);
+  const getRadioProps = useRadioGroup([...TAB_COLORS.keys()], selectedColor, (color) =>
+    updateTab(runtime, tabId, { color }),
+  );
   return (
     <View role="radiogroup" aria-label={t('tabs.colorGroup')} className="-mx-1 mb-1 flex-row">
       {TAB_COLORS.map(({ name, value }, color) => (
         <Touchable
           key={name}
-          role="radio"
+          {...getRadioProps(color)}
           aria-label={t(`tabs.colors.${name}`)}
-          aria-checked={color === selectedColor}
-          onPress={() => updateTab(runtime, tabId, { color })}
           className="h-11 flex-1 items-center justify-center rounded-control"
         >
           <View

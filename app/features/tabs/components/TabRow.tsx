@@ -33,13 +33,20 @@ function selectTabEditedAt(state: DatabaseState, tabId: string): number {
 
 interface TabRowProps {
   tabId: string;
+  /** Defaults to whether this is the active tab. */
+  isHighlighted?: boolean;
   /** Enables the move actions, and is called once the row is at its new position. */
   onMoved?: () => void;
   /** Follows the menu button. */
   children?: ReactNode;
 }
 
-export const TabRow = memo(function TabRow({ tabId, onMoved, children }: TabRowProps): ReactNode {
+export const TabRow = memo(function TabRow({
+  tabId,
+  isHighlighted,
+  onMoved,
+  children,
+}: TabRowProps): ReactNode {
   const runtime = useRuntime();
   const menuButtonRef = useRef<View>(null);
   const tab = useDatabaseState((state) => selectTab(state, tabId));
@@ -65,7 +72,7 @@ export const TabRow = memo(function TabRow({ tabId, onMoved, children }: TabRowP
   return (
     <View
       testID="tab-row"
-      className={`min-h-[66px] flex-row items-center border-b border-border pr-1 ${isActive ? 'bg-selection' : 'web:hover:bg-hover'}`}
+      className={`min-h-[66px] flex-row items-center border-b border-border pr-1 ${(isHighlighted ?? isActive) ? 'bg-selection' : 'web:hover:bg-hover'}`}
     >
       {rename ? (
         <View className="flex-1 flex-row items-center gap-1 pl-4">

@@ -8,6 +8,7 @@ import { removeAttachment } from '../../../features/attachments/attachmentComman
 import { formatFileSize, getFileIcon } from '../../../features/attachments/fileDescription';
 import { isDisplayable } from '../../../features/attachments/photoFormats';
 import { useAttachmentUri } from '../../../features/attachments/useAttachmentUri';
+import { useAutoFocus } from '../../../features/keyboard/useAutoFocus';
 import { t } from '../../../i18n';
 import { navigateBack } from '../../../navigation/navigationRef';
 import { FILE_SHARE_METHOD, shareFile } from '../../../platform/files/shareFile';
@@ -21,6 +22,7 @@ export function AttachmentPreview({ attachment }: { attachment: Attachment }): R
   const { uri, isMissing } = useAttachmentUri(localUri);
   const [hasImageFailed, setHasImageFailed] = useState(false);
   const [isSharing, setIsSharing] = useState(false);
+  const shareButtonRef = useAutoFocus(uri !== null);
   const absence = localUri === null ? 'notDownloaded' : isMissing ? 'missing' : null;
   const showsImage = absence === null && isDisplayable(attachment) && !hasImageFailed;
   const placeholder = absence ?? FILE_SHARE_METHOD;
@@ -66,6 +68,7 @@ export function AttachmentPreview({ attachment }: { attachment: Attachment }): R
             className="grow"
           />
           <Button
+            ref={shareButtonRef}
             label={t(`attachments.${FILE_SHARE_METHOD}`)}
             icon={`${FILE_SHARE_METHOD}-outline`}
             disabled={uri === null}

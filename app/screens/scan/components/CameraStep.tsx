@@ -6,6 +6,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useAutoFocus } from '../../../features/keyboard/useAutoFocus';
 import { t } from '../../../i18n';
 import { CameraPreview, HAS_TORCH } from '../../../platform/camera/CameraPreview';
 import type { CameraHandle } from '../../../platform/camera/types';
@@ -24,6 +25,8 @@ export function CameraStep({ onPhoto, onBack }: CameraStepProps): ReactNode {
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'capturing' | 'failed'>('starting');
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const shutterRef = useAutoFocus(status === 'ready');
+  const retryButtonRef = useAutoFocus(status === 'failed');
   useDismissRequest(true, onBack);
 
   function capturePhoto(): void {
@@ -42,7 +45,11 @@ export function CameraStep({ onPhoto, onBack }: CameraStepProps): ReactNode {
         title={t('scan.cameraFailed')}
         message={t('scan.cameraFailedDetail')}
       >
-        <Button label={t('common.retry')} onPress={() => setStatus('starting')} />
+        <Button
+          ref={retryButtonRef}
+          label={t('common.retry')}
+          onPress={() => setStatus('starting')}
+        />
         <Button label={t('common.back')} variant="plain" onPress={onBack} />
       </EmptyState>
     );
@@ -64,6 +71,7 @@ export function CameraStep({ onPhoto, onBack }: CameraStepProps): ReactNode {
       <View className="flex-row items-center justify-around">
         <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />
         <Touchable
+          ref={shutterRef}
           aria-label={t('scan.takePhoto')}
           feedback="opacity"
           disabled={status !== 'ready'}

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import type { IconName } from '../../../components/Icon';
+import { useAutoFocus } from '../../../features/keyboard/useAutoFocus';
 import type { ScanFailure } from '../../../features/scan/scanSession';
 import { t } from '../../../i18n';
 import { announceMessage } from '../../../platform/announce';
@@ -28,6 +29,7 @@ export function FailureStep({
   onChangeLanguage,
 }: FailureStepProps): ReactNode {
   const title = t(`scan.failures.${failure}.title`);
+  const retryButtonRef = useAutoFocus();
   useEffect(() => announceMessage(title), [title]);
   return (
     <EmptyState
@@ -35,7 +37,12 @@ export function FailureStep({
       title={title}
       message={t(`scan.failures.${failure}.message`)}
     >
-      <Button label={t('common.retry')} onPress={onRetry} className="min-w-40" />
+      <Button
+        ref={retryButtonRef}
+        label={t('common.retry')}
+        onPress={onRetry}
+        className="min-w-40"
+      />
       {failure === 'noText' && (
         <Button
           label={t('scan.currentLanguage', { language: t(`scan.languages.${language}`) })}

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../design/theme';
+import { useAutoFocus } from '../../../features/keyboard/useAutoFocus';
 import { t } from '../../../i18n';
 import type { RecognitionProgress } from '../../../platform/recognition/types';
 import { View } from '../../../platform/View';
@@ -17,6 +18,7 @@ interface ProgressStepProps {
 
 export function ProgressStep({ imageUri, progress, onCancel }: ProgressStepProps): ReactNode {
   const { colors } = useTheme();
+  const cancelButtonRef = useAutoFocus();
   const label = t(`scan.stages.${progress.stage}`);
   return (
     <View className="flex-1 gap-3 p-4">
@@ -31,7 +33,12 @@ export function ProgressStep({ imageUri, progress, onCancel }: ProgressStepProps
           <ProgressBar label={label} fraction={progress.fraction} />
         )}
       </View>
-      <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
+      <Button
+        ref={cancelButtonRef}
+        label={t('common.cancel')}
+        variant="secondary"
+        onPress={onCancel}
+      />
     </View>
   );
 }

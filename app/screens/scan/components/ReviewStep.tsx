@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { useTheme } from '../../../design/theme';
 import { t } from '../../../i18n';
 import { announceMessage } from '../../../platform/announce';
+import { DEVICE_KIND } from '../../../platform/deviceKind';
 import { useIsKeyboardVisible } from '../../../platform/useIsKeyboardVisible';
 import { View } from '../../../platform/View';
 import { ScannedImage } from './ScannedImage';
@@ -54,6 +55,7 @@ export function ReviewStep({
           <TextInput
             aria-label={t('scan.recognizedText')}
             multiline
+            autoFocus={DEVICE_KIND === 'computer'}
             autoCapitalize="none"
             autoCorrect={false}
             smartInsertDelete={false}

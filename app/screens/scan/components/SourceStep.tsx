@@ -3,9 +3,11 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
+import { useAutoFocus } from '../../../features/keyboard/useAutoFocus';
 import { t } from '../../../i18n';
 import { openAppSettings } from '../../../platform/appSettings';
 import type { CameraAccess } from '../../../platform/camera/types';
+import { DEVICE_KIND } from '../../../platform/deviceKind';
 import { ACCEPTS_INCOMING_FILES } from '../../../platform/files/useIncomingFiles';
 import { View } from '../../../platform/View';
 import { ScanIllustration } from './ScanIllustration';
@@ -25,6 +27,8 @@ export function SourceStep({
 }: SourceStepProps): ReactNode {
   const isRefused = cameraAccess === 'denied' || cameraAccess === 'blocked';
   const canTakePhoto = cameraAccess !== 'blocked' && cameraAccess !== 'unavailable';
+  const prefersCamera = canTakePhoto && DEVICE_KIND === 'phone';
+  const chooseButtonRef = useAutoFocus();
   const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <ScrollView contentContainerClassName="grow">
@@ -51,18 +55,19 @@ export function SourceStep({
           {t('scan.introMessage')}
         </Text>
       </View>
-      <View className="gap-3 p-4">
+      <View className="w-full max-w-[520px] gap-3 self-center p-4">
         <Button
           label={t('scan.takePhoto')}
           icon="camera-outline"
-          variant={canTakePhoto ? 'primary' : 'secondary'}
+          variant={prefersCamera ? 'primary' : 'secondary'}
           disabled={!canTakePhoto}
           onPress={onTakePhoto}
         />
         <Button
+          ref={chooseButtonRef}
           label={t('scan.chooseImage')}
           icon="image-outline"
-          variant={canTakePhoto ? 'secondary' : 'primary'}
+          variant={prefersCamera ? 'secondary' : 'primary'}
           onPress={onChooseImage}
         />
         {ACCEPTS_INCOMING_FILES && (
