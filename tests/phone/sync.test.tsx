@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { addNetworkStateListener } from 'expo-network';
 import { createHash, randomUUID } from 'node:crypto';
@@ -88,6 +88,14 @@ test('a rejected change shows a banner until Retry succeeds', async () => {
   await pressButton('Retry');
   await waitFor(() => expect(status.getState()).toMatchObject({ pendingCount: 0, failedOps: [] }));
   expect(screen.queryByText('1 change didn’t sync')).toBeNull();
+  await closeApp();
+});
+
+test('the progress banner appears only once a sync has lasted', async () => {
+  const { status, closeApp } = await renderSyncingApp();
+  await act(async () => status.setState({ progress: 0.5 }));
+  expect(screen.queryByText('Syncing your notes…')).toBeNull();
+  expect(await screen.findByText('Syncing your notes…')).toBeOnTheScreen();
   await closeApp();
 });
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { t } from '../../../i18n';
@@ -6,6 +6,9 @@ import { View } from '../../../platform/View';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { listFailures, type SyncStatus } from '../syncStatus';
 import { getSyncHandle, useSyncStatus } from '../syncStores';
+
+/** A shorter sync shows no banner, which would only move the list down and back. */
+const PROGRESS_DELAY_MS = 700;
 
 function selectOfflineCount({ status, pendingCount, lastSyncedAt }: SyncStatus): number | null {
   return status === 'offline' && (pendingCount > 0 || lastSyncedAt === null) ? pendingCount : null;
@@ -21,6 +24,24 @@ function selectProblem(state: SyncStatus): string | null {
   return failures.every(({ reason }) => reason === 'quota_exceeded')
     ? t('sync.transfer.storageFull')
     : t('sync.failed.title', { count: failures.length });
+}
+
+function ProgressBanner({ progress }: { progress: number }): ReactNode {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), PROGRESS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    isVisible && (
+      <View>
+        <Banner icon="sync-outline" tone="info" message={t('sync.syncing')} />
+        <View className="bg-selection px-4 pb-2">
+          <ProgressBar fraction={progress} label={t('sync.syncing')} />
+        </View>
+      </View>
+    )
+  );
 }
 
 /** Renders nothing, and does not re-render, while sync is off or keeping up. */
@@ -44,14 +65,5 @@ export function SyncBanner(): ReactNode {
       />
     );
   }
-  return (
-    progress !== null && (
-      <View>
-        <Banner icon="sync-outline" tone="info" message={t('sync.syncing')} />
-        <View className="bg-selection px-4 pb-2">
-          <ProgressBar fraction={progress} label={t('sync.syncing')} />
-        </View>
-      </View>
-    )
-  );
+  return progress !== null && <ProgressBanner progress={progress} />;
 }

@@ -32,13 +32,16 @@ export function SyncStatusRow(): ReactNode {
   const lastSynced = useCurrentTime((now) => formatLastSynced(lastSyncedAt, now));
   const { icon, color, detail } = APPEARANCE_BY_STATUS[status];
   const isBusy = progress !== null || status === 'off';
+  const queueText = t(detail, { count: pendingCount });
+  const hasProblem = !isBusy && (status === 'offline' || status === 'error');
+  const [headline, caption] = hasProblem ? [queueText, lastSynced] : [lastSynced, queueText];
   return (
     <View>
       <ListRow
         icon={icon}
         iconColor={color}
-        label={isBusy ? t('sync.syncing') : lastSynced}
-        detail={isBusy && pendingCount === 0 ? undefined : t(detail, { count: pendingCount })}
+        label={isBusy ? t('sync.syncing') : headline}
+        detail={isBusy && pendingCount === 0 ? undefined : caption}
         trailing={
           progress === null && (
             <Button
