@@ -1,5 +1,6 @@
 // `?store` runs the production billing against the development server's stand-in store.
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
+import { DAY_MS } from '../contract/limits';
 import { getHeading, getText, openAccount } from './support/account';
 import { test } from './support/account-fixtures';
 import { getButton, getField, getToast, openApp } from './support/app';
@@ -69,6 +70,19 @@ test('a payment made after the app was closed arrives, and only a refund takes i
   backend.setFault(null);
   await getButton(page, 'Retry').click();
   await expect(getButton(page, 'Buy Pro Local')).toBeVisible();
+});
+
+test('the Account rows stay in place when the store’s URL arrives', async ({ page }) => {
+  await openApp(page, { purchases: { trialEndsAt: Date.now() + 9 * DAY_MS } }, '/?store');
+  const heldRoute = new Promise<Route>(
+    (resolve) => void page.route('**/billing/products*', resolve),
+  );
+  await openAccount(page);
+  const route = await heldRoute;
+  const initialBox = await getButton(page, 'Privacy').boundingBox();
+  await route.continue();
+  await expect(getButton(page, 'Manage subscription')).toBeVisible();
+  expect(await getButton(page, 'Privacy').boundingBox()).toEqual(initialBox);
 });
 
 test('a trial whose response was lost starts on the next attempt', async ({ page, backend }) => {

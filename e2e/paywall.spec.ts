@@ -37,6 +37,8 @@ test('acceptance 7: Pro Local creates five tabs, with sync off and no sign-in', 
   await openAccount(page);
   await expect(getText(page, 'Unlimited tabs on this phone. No sign-in required.')).toBeVisible();
   await expect(getText(page, 'Sync is off')).toBeVisible();
+  await getButton(page, 'See plans').tap();
+  await expect(getHeading(page, 'Compare plans')).toBeVisible();
 });
 
 test('a trial warns three days ahead, then expires while the app runs offline', async ({
@@ -49,6 +51,8 @@ test('a trial warns three days ahead, then expires while the app runs offline', 
     /^Your trial ends on .+ All tabs stay editable; sync and new tabs stop/,
   );
   await expect(warning).toBeVisible();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect.poll(async () => (await warning.boundingBox())!.width).toBeGreaterThan(200);
   await getButton(page, 'Dismiss').tap();
   await page.reload();
   await expect(getButton(page, 'New tab')).toBeVisible();

@@ -1,13 +1,17 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import type { Entitlement } from '../../../contract/entitlement';
 import type { Timestamp } from '../../../contract/records';
 import { Banner } from '../../components/Banner';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { createDeviceStore } from '../../data/deviceStore';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatTime';
 import { navigateTo } from '../../navigation/navigationRef';
 import { DEVICE_KIND } from '../../platform/deviceKind';
+import { View } from '../../platform/View';
 import { createRuntimeSingleton, type AppRuntime } from '../../runtime/runtime';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { useCurrentTime } from '../../runtime/useCurrentTime';
@@ -16,6 +20,8 @@ import { useEntitlement } from './entitlementStore';
 import { openPaywall } from './paywall';
 import { listPlanNotices, type PlanNotice } from './planNotices';
 import { getEndedProduct, getExpiryTime } from './purchases';
+
+const MIN_INLINE_ACTION_WIDTH = 560;
 
 /** For each dismissed notice, the end of the billing period in which it was dismissed. */
 const getDismissalStore = createRuntimeSingleton(({ database }) =>
@@ -74,6 +80,25 @@ function describeNotice(
   }
 }
 
+/** In a narrow window, puts the action below the message, which would wrap after every few words. */
+function WarningBanner({ action, ...props }: ComponentProps<typeof Banner>): ReactNode {
+  const { width } = useWindowDimensions();
+  if (!action || width >= MIN_INLINE_ACTION_WIDTH) return <Banner {...props} action={action} />;
+  return (
+    <View className="bg-warning">
+      <Banner {...props} />
+      <Touchable
+        onPress={action.onPress}
+        className="-mt-3 ml-[30px] min-h-11 justify-center self-start rounded-control px-3"
+      >
+        <Text variant="label" color="onWarning" className="font-semibold underline">
+          {action.label}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
 /** The Workspace's dismissible notice about the plan or the session. */
 export function PlanBanner(): ReactNode {
   const runtime = useRuntime();
@@ -90,5 +115,6 @@ export function PlanBanner(): ReactNode {
     notice === 'erased' || notice === 'signedOut'
       ? getSessionStore(runtime).setState({ signOutReason: 'requested' })
       : getDismissalStore(runtime).setState({ [notice]: periodEnd });
-  return <Banner {...describeNotice(runtime, notice, entitlement)} onDismiss={dismissNotice} />;
+  const props = { ...describeNotice(runtime, notice, entitlement), onDismiss: dismissNotice };
+  return props.tone === 'info' ? <Banner {...props} /> : <WarningBanner {...props} />;
 }

@@ -56,7 +56,8 @@ export const accountStrings = {
     signInToSync: 'Keep your tabs in step on every device.',
     signInOptional: 'Only needed for Pro Everywhere.',
     storage: 'Storage',
-    storageUsage: '{{used, number}} of {{quota, number}} MB',
+    storageUsage: '{{used}} of {{quota}}',
+    gigabytes: '{{size, number}} GB',
     storageUnknown: 'Not available',
     signOut: 'Sign out',
     signOutQuestion: 'Sign out?',
@@ -99,9 +100,8 @@ export const accountStrings = {
     title: 'Sign in',
     heading: 'Your tabs, everywhere',
     message: {
-      phone: 'The notes on this phone join your account. New here? Your first link creates it.',
-      computer:
-        'The notes on this computer join your account. New here? Your first link creates it.',
+      phone: 'The notes on this phone will sync. New here? The link creates your account.',
+      computer: 'The notes on this computer will sync. New here? The link creates your account.',
     },
     sendLink: 'Email me a link',
     usePassword: 'Use a password',

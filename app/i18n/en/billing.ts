@@ -53,10 +53,14 @@ export const billingStrings = {
         heading: 'A tab for every project',
         message: 'Free includes one tab. Your notes stay yours on every plan.',
       },
+      comparison: {
+        heading: 'Compare plans',
+        message: 'Your notes stay yours on every plan.',
+      },
       planRequired: {
         heading: 'Sync needs Pro Everywhere',
         message:
-          'This account has no plan running. Already subscribed or on a trial? Sign in on the device where you got it first, then here.',
+          'This account has no plan running. Already subscribed or on a trial? First sign in on the device where you got it, then here.',
       },
       trialRefused: {
         heading: 'This trial can’t sync this account',
@@ -83,6 +87,10 @@ export const billingStrings = {
     proLocal: {
       phone: 'This phone only. No account.',
       computer: 'This computer only. No account.',
+    },
+    proLocalFallback: {
+      phone: 'Keeps unlimited tabs on this phone if Pro Everywhere ends.',
+      computer: 'Keeps unlimited tabs on this computer if Pro Everywhere ends.',
     },
     owned: 'Yours to keep',
     purchasesClosed: 'Purchases aren’t open yet.',

@@ -51,7 +51,7 @@ export const commonStrings = {
       action: 'Try again',
     },
     otherWindow: {
-      title: 'Open in another window',
+      title: 'Already open in another window',
       message: 'Softreturn works in one window at a time, so that no edit overwrites another.',
       action: 'Use here',
     },

@@ -33,8 +33,8 @@ export const syncStrings = {
       storageFull: 'Your cloud storage is full, so new attachments stay on this device.',
     },
     notice: {
-      tabDeleted: '“{{name}}” was deleted on another device',
-      tabArchived: '“{{name}}” was archived on another device',
+      tabDeleted: 'The tab “{{name}}” was deleted on another device',
+      tabArchived: 'The tab “{{name}}” was archived on another device',
       tabsArrived: 'Your tabs from another device are here',
       nowShowing: 'You’re now in “{{name}}”',
       noteDeleted: 'This note was deleted on another device',
@@ -47,9 +47,9 @@ export const syncStrings = {
       title_one: 'Add this tab to your account?',
       title_other: 'Add these {{count, number}} tabs to your account?',
       message_one:
-        '{{names}} was synced with a different account. It stays on this device unless you add it to {{email}}.',
+        'The tab {{names}} was synced with a different account. It stays on this device unless you add it to {{email}}.',
       message_other:
-        '{{names}} were synced with a different account. They stay on this device unless you add them to {{email}}.',
+        'The tabs {{names}} were synced with a different account. They stay on this device unless you add them to {{email}}.',
       quotedName: '“{{name}}”',
       nameList: '{{first}} and {{last}}',
       moreNames: '{{count, number}} more',

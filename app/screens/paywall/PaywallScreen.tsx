@@ -34,7 +34,10 @@ export function PaywallScreen({ route }: { route: { name: PaywallRoute } }): Rea
   const [refusal] = useState<'trialRefused' | 'planRequired'>(
     entitlement.state === 'trial' ? 'trialRefused' : 'planRequired',
   );
-  const introduction = isSyncRequired ? refusal : 'tabs';
+  const [offer] = useState<'tabs' | 'comparison'>(
+    entitlement.plan === 'free' ? 'tabs' : 'comparison',
+  );
+  const introduction = isSyncRequired ? refusal : offer;
   const notice =
     describePurchase(purchase) ??
     (productsQuery.error && {

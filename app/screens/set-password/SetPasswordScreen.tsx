@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { MIN_PASSWORD_LENGTH } from '../../../contract/api-constants';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/toast/toastStore';
+import { useTheme } from '../../design/theme';
 import { describeError } from '../../features/api/describeError';
 import { Notice } from '../../features/api/Notice';
 import { useApiMutation } from '../../features/api/queryClient';
@@ -18,6 +19,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 
 export function SetPasswordScreen({ navigation }: ScreenProps<'SetPassword'>): ReactNode {
   const runtime = useRuntime();
+  const { colors } = useTheme();
   const user = useSignedInUser();
   const [mode] = useState<'change' | 'set'>(user?.hasPassword ? 'change' : 'set');
   const mutation = useApiMutation({
@@ -42,7 +44,12 @@ export function SetPasswordScreen({ navigation }: ScreenProps<'SetPassword'>): R
           message={t(`setPassword.${mode}.message`)}
         >
           {/* A password manager saves the password under this address. */}
-          <EmailField value={user.email} autoComplete="username" readOnly />
+          <EmailField
+            value={user.email}
+            autoComplete="username"
+            readOnly
+            style={{ color: colors.textMuted }}
+          />
           <PasswordField
             {...bindField(form, 'newPassword')}
             label={t('form.newPassword')}

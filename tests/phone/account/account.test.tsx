@@ -116,7 +116,7 @@ test('regression 19: after a lost refresh response, five requests share one more
   const email = 'refresh@example.com';
   const { runtime } = await renderApp({ apiBaseUrl: api.url });
   await fillField('Code', (await startTrialAndRequestEmail(email)).code);
-  await screen.findByText('0 of 500 MB');
+  await screen.findByText('0 MB of 500 MB');
 
   await act(async () => {
     const body = { refreshToken: await getItemAsync('test.refreshToken') };

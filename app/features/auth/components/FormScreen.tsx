@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Icon, type IconName } from '../../../components/Icon';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
@@ -7,6 +7,8 @@ import { ModalScreen } from '../../../navigation/ModalScreen';
 import { navigateBack } from '../../../navigation/navigationRef';
 import { useIsKeyboardVisible } from '../../../platform/useIsKeyboardVisible';
 import { View } from '../../../platform/View';
+
+const MIN_ILLUSTRATED_HEIGHT = 640;
 
 export function FormScreen({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
@@ -52,14 +54,17 @@ export function FormStep({
   isDestructive = false,
   children,
 }: FormStepProps): ReactNode {
+  const hasRoomForIcon = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <View role="form" className="gap-4">
       <View className="items-center pb-1">
-        <View
-          className={`mb-3 h-14 w-14 items-center justify-center rounded-2xl ${isDestructive ? 'bg-surface' : 'bg-selection'}`}
-        >
-          <Icon name={icon} size={28} color={isDestructive ? 'danger' : 'primary'} />
-        </View>
+        {hasRoomForIcon && (
+          <View
+            className={`mb-3 h-14 w-14 items-center justify-center rounded-2xl ${isDestructive ? 'bg-surface' : 'bg-selection'}`}
+          >
+            <Icon name={icon} size={28} color={isDestructive ? 'danger' : 'primary'} />
+          </View>
+        )}
         <Text role="heading" aria-level={2} variant="title" className="text-center font-bold">
           {heading}
         </Text>

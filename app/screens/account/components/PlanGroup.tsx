@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { canSync } from '../../../../contract/entitlement';
 import { Badge } from '../../../components/Badge';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
+import { useTheme } from '../../../design/theme';
 import { describePlan } from '../../../features/billing/describePlan';
 import { useEntitlement } from '../../../features/billing/entitlementStore';
 import { ManageSubscriptionRow } from '../../../features/billing/ManageSubscriptionRow';
@@ -16,11 +18,13 @@ import { useCurrentTime } from '../../../runtime/useCurrentTime';
 
 export function PlanGroup(): ReactNode {
   const runtime = useRuntime();
+  const { colors } = useTheme();
   const entitlement = useEntitlement();
   const now = useCurrentTime((time) => time);
   const { name, detail, badge } = describePlan(entitlement, now);
   const hasSync = canSync(entitlement);
-  const manageUrl = useProducts(hasSync).data?.manageUrl;
+  const productsQuery = useProducts(hasSync);
+  const manageUrl = productsQuery.data?.manageUrl;
   return (
     <ListGroup title={t('account.plan')}>
       <View className="gap-0.5 px-4 py-3.5">
@@ -41,6 +45,20 @@ export function PlanGroup(): ReactNode {
         onPress={() => openPaywall(runtime)}
       />
       {hasSync && manageUrl && <ManageSubscriptionRow url={manageUrl} />}
+      {/* Reserves the row, so that the rows below do not move when the URL arrives. */}
+      {hasSync && productsQuery.isLoading && (
+        <ListRow
+          icon="card-outline"
+          label={t('account.manageSubscription')}
+          trailing={
+            <ActivityIndicator
+              aria-label={t('common.loading')}
+              size={18}
+              color={colors.textMuted}
+            />
+          }
+        />
+      )}
     </ListGroup>
   );
 }

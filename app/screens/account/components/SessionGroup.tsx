@@ -14,7 +14,14 @@ import { DEVICE_KIND } from '../../../platform/deviceKind';
 import type { AppRuntime } from '../../../runtime/runtime';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+const BYTES_PER_MEGABYTE = 1024 ** 2;
+const BYTES_PER_GIGABYTE = 1024 ** 3;
+
+function formatStorageSize(sizeBytes: number): string {
+  return sizeBytes < BYTES_PER_GIGABYTE
+    ? t('attachments.megabytes', { size: Math.ceil(sizeBytes / BYTES_PER_MEGABYTE) })
+    : t('account.gigabytes', { size: Math.round((10 * sizeBytes) / BYTES_PER_GIGABYTE) / 10 });
+}
 
 async function confirmSignOut(runtime: AppRuntime): Promise<void> {
   const isConfirmed = await showChoiceDialog({
@@ -33,8 +40,8 @@ function StorageRow({ userId }: { userId: string }): ReactNode {
   );
   const usage = data
     ? t('account.storageUsage', {
-        used: Math.ceil(data.storage.usedBytes / BYTES_PER_MEGABYTE),
-        quota: Math.round(data.storage.quotaBytes / BYTES_PER_MEGABYTE),
+        used: formatStorageSize(data.storage.usedBytes),
+        quota: formatStorageSize(data.storage.quotaBytes),
       })
     : t(isError ? 'account.storageUnknown' : 'common.loading');
   return (

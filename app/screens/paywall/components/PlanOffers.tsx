@@ -85,7 +85,7 @@ export function PlanOffers({
       {!isSyncRequired && (
         <PlanCard
           product="proLocal"
-          description={t(`paywall.proLocal.${DEVICE_KIND}`)}
+          description={t(`paywall.${hasSync ? 'proLocalFallback' : 'proLocal'}.${DEVICE_KIND}`)}
           products={products}
           isLoading={productsQuery.isPending}
           ownership={ownsProLocal ? t('paywall.owned') : undefined}

@@ -34,7 +34,7 @@ export function TrashRow({ item }: { item: TrashItem }): ReactNode {
     >
       <Icon name={ICONS[item.entity]} size={22} color="textMuted" />
       <View className="ml-3 flex-1 gap-0.5">
-        <Text numberOfLines={1} className="text-left font-semibold">
+        <Text numberOfLines={2} className="text-left font-semibold">
           {name}
         </Text>
         <Text numberOfLines={1} variant="caption" color="textMuted">
