@@ -9,7 +9,7 @@ export const FILE_HASH_HEADER = 'x-content-sha256';
 
 /** The server repeats its newest version at this interval, so a client can detect a dead socket. */
 export const EVENTS_HEARTBEAT_MS = 25_000;
-export const EVENTS_CLOSE_CODES = { unauthorized: 4401, planRequired: 4403 } as const;
+export const EVENTS_CLOSE_CODES = { unauthorized: 4401, planRequired: 4403, tokenExpired: 4408 } as const;
 
 export const CONFLICT_COPY_HEADING = 'Conflict copy';
 export const RECOVERED_TAB_NAME = 'Recovered';
@@ -125,9 +125,16 @@ export interface PullResponse {
   databaseGeneration: string;
 }
 
+/** The records that one transaction wrote: what a pull from `since` returned at its commit. */
+export interface CommittedChanges extends Pick<PullResponse, 'records'> {
+  since: SyncVersion;
+}
+
 /** The only message that the server sends on `GET /sync/events`. */
 export interface VersionEvent {
   version: SyncVersion;
+  /** Present when `version` results from a small transaction. */
+  changes?: CommittedChanges;
 }
 
 export function getParentId(record: SyncedRecord): string | null {

@@ -1,5 +1,7 @@
+import type { VersionEvent } from '../contract/sync-protocol';
+
 export type AccountEvent =
-  | { type: 'recordsChanged'; userId: string; version: number }
+  | ({ type: 'recordsChanged'; userId: string } & VersionEvent)
   /** A session was revoked or the plan changed. */
   | { type: 'accessChanged'; userId: string }
   /** The connection between processes was interrupted. */

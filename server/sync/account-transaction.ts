@@ -1,13 +1,16 @@
-import type { SyncVersion } from '../../contract/sync-protocol';
+import type { SyncVersion, VersionEvent } from '../../contract/sync-protocol';
 import { ApiError } from '../api-error';
 import type { Repository, Stores } from '../repository';
 import type { MergeOutput, RecordReader } from './merge';
+import type { BatchRow } from './record-store';
+import { createVersionEvent } from './version-event';
 
 export interface AccountTransaction {
   stores: Stores;
   reader: RecordReader;
   latestVersion: SyncVersion;
-  saveOutput(output: MergeOutput): Promise<void>;
+  /** Returns false, and saves nothing, when the sequence of `batch` is already used. */
+  saveOutput(output: MergeOutput, batch?: BatchRow): Promise<boolean>;
 }
 
 /**
@@ -19,7 +22,7 @@ export async function runAccountTransaction<T>(
   userId: string,
   operation: (transaction: AccountTransaction) => Promise<T>,
 ): Promise<T> {
-  let writtenVersion: SyncVersion | undefined;
+  let event: VersionEvent | undefined;
   const result = await repository.runTransaction(async (stores) => {
     const { records, files } = stores;
     const latestVersion = await records.lockAccount(userId);
@@ -28,17 +31,15 @@ export async function runAccountTransaction<T>(
       stores,
       reader: records.createReader(userId),
       latestVersion,
-      async saveOutput(output) {
+      async saveOutput(output, batch) {
         const { writes, purgedAttachmentIds } = output;
-        if (writes.length === 0) return;
-        await records.write(userId, output);
+        if (!(await records.write(userId, output, batch))) return false;
         if (purgedAttachmentIds.length > 0) await files.delete(userId, purgedAttachmentIds);
-        writtenVersion = output.latestVersion;
+        if (writes.length > 0) event = createVersionEvent(latestVersion, output);
+        return true;
       },
     });
   });
-  if (writtenVersion !== undefined) {
-    repository.events.publish({ type: 'recordsChanged', userId, version: writtenVersion });
-  }
+  if (event) repository.events.publish({ type: 'recordsChanged', userId, ...event });
   return result;
 }

@@ -52,7 +52,7 @@ export const eventRoute: ServerPlugin = async (server, context) => {
   function startRevalidation(subscribers: Subscriber[]): void {
     revalidateSubscribers(context, subscribers).catch((error: unknown) => {
       server.log.warn({ err: error }, 'Socket revalidation failed');
-      for (const subscriber of subscribers) sendVersion(subscriber, subscriber.version);
+      for (const subscriber of subscribers) sendVersion(subscriber, { version: subscriber.version });
     });
   }
 
@@ -63,6 +63,7 @@ export const eventRoute: ServerPlugin = async (server, context) => {
       socket,
       sessionId: session.id,
       userId: session.userId,
+      accessTokenExpiresAt: session.accessTokenExpiresAt,
       version: syncVersion,
     };
     registry.add(subscriber);
@@ -85,7 +86,7 @@ export const eventRoute: ServerPlugin = async (server, context) => {
     if (event.type === 'eventsMissed') return startRevalidation(registry.listAll());
     const subscribers = registry.listByUser(event.userId);
     if (event.type === 'accessChanged') return startRevalidation(subscribers);
-    for (const subscriber of subscribers) sendVersion(subscriber, event.version);
+    for (const subscriber of subscribers) sendVersion(subscriber, event);
   });
   server.addHook('onClose', async () => {
     clearInterval(heartbeatTimer);

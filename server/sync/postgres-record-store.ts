@@ -1,19 +1,8 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../database/schema';
-import type { StoredRecord } from './merge';
 import { createPostgresRecordReader } from './postgres-record-reader';
-import type { RecordPage, RecordStore } from './record-store';
-
-function serializeRecord({ fieldTimestamps, upsertVersions, ...pulled }: StoredRecord): {
-  payload: string;
-  mergeState: string;
-} {
-  return {
-    payload: JSON.stringify(pulled),
-    mergeState: JSON.stringify({ fieldTimestamps, upsertVersions }),
-  };
-}
+import { omitMergeState, type RecordPage, type RecordStore } from './record-store';
 
 export function createPostgresRecordStore(database: Database): RecordStore {
   return {
@@ -29,31 +18,53 @@ export function createPostgresRecordStore(database: Database): RecordStore {
 
     createReader: (userId) => createPostgresRecordReader(database, userId),
 
-    async write(userId, { writes, latestVersion }) {
-      const serialized = writes.map(serializeRecord);
+    async write(userId, { writes, latestVersion }, batch) {
+      const payloads = writes.map((stored) => JSON.stringify(omitMergeState(stored)));
+      const mergeStates = writes.map(({ fieldTimestamps, upsertVersions }) =>
+        JSON.stringify({ fieldTimestamps, upsertVersions }),
+      );
       // JSON has no raw line feed, so joining on one avoids the escaping of an array literal.
-      await sql`
-        with account as (update users set sync_version = ${latestVersion} where id = ${userId})
-        insert into records (
-          user_id, id, entity, parent_id, sync_version, deleted_at, is_tombstone, merge_state, payload
+      const { rows } = await sql`
+        with saved_batch as (
+          insert into batches (user_id, device_id, batch_sequence, content_hash, results_json)
+          select
+            ${userId}, ${batch?.deviceId}, ${batch?.batchSequence},
+            ${batch?.contentHash}, ${batch?.resultsJson}
+          where ${batch !== undefined}
+          on conflict (user_id, device_id) do update set
+            batch_sequence = excluded.batch_sequence,
+            content_hash = excluded.content_hash,
+            results_json = excluded.results_json
+          where batches.batch_sequence < excluded.batch_sequence
+          returning device_id
+        ), account as (
+          update users set sync_version = ${latestVersion}
+          where id = ${userId} and (${batch === undefined} or exists (table saved_batch))
+          returning id
+        ), saved_records as (
+          insert into records (
+            user_id, id, entity, parent_id, sync_version, deleted_at, is_tombstone, merge_state, payload
+          )
+          select * from account, unnest(
+            ${writes.map(({ id }) => id)}::uuid[],
+            ${writes.map(({ entity }) => entity)}::text[],
+            ${writes.map(({ parentId }) => parentId)}::uuid[],
+            ${writes.map(({ syncVersion }) => syncVersion)}::bigint[],
+            ${writes.map(({ record }) => record?.deletedAt ?? null)}::bigint[],
+            ${writes.map(({ record }) => record === null)}::boolean[],
+            string_to_array(${mergeStates.join('\n')}, chr(10)),
+            string_to_array(${payloads.join('\n')}, chr(10))
+          )
+          on conflict (user_id, id) do update set
+            parent_id = excluded.parent_id,
+            sync_version = excluded.sync_version,
+            deleted_at = excluded.deleted_at,
+            is_tombstone = excluded.is_tombstone,
+            merge_state = excluded.merge_state,
+            payload = excluded.payload
         )
-        select ${userId}::uuid, * from unnest(
-          ${writes.map(({ id }) => id)}::uuid[],
-          ${writes.map(({ entity }) => entity)}::text[],
-          ${writes.map(({ parentId }) => parentId)}::uuid[],
-          ${writes.map(({ syncVersion }) => syncVersion)}::bigint[],
-          ${writes.map(({ record }) => record?.deletedAt ?? null)}::bigint[],
-          ${writes.map(({ record }) => record === null)}::boolean[],
-          string_to_array(${serialized.map(({ mergeState }) => mergeState).join('\n')}, chr(10)),
-          string_to_array(${serialized.map(({ payload }) => payload).join('\n')}, chr(10))
-        )
-        on conflict (user_id, id) do update set
-          parent_id = excluded.parent_id,
-          sync_version = excluded.sync_version,
-          deleted_at = excluded.deleted_at,
-          is_tombstone = excluded.is_tombstone,
-          merge_state = excluded.merge_state,
-          payload = excluded.payload`.execute(database);
+        table account`.execute(database);
+      return rows.length > 0;
     },
 
     findBatch: (userId, deviceId) =>
@@ -63,14 +74,6 @@ export function createPostgresRecordStore(database: Database): RecordStore {
         .where('userId', '=', userId)
         .where('deviceId', '=', deviceId)
         .executeTakeFirst(),
-
-    async saveBatch({ userId, deviceId, ...fields }) {
-      await database
-        .insertInto('batches')
-        .values({ userId, deviceId, ...fields })
-        .onConflict((conflict) => conflict.columns(['userId', 'deviceId']).doUpdateSet(fields))
-        .execute();
-    },
 
     async readPage(userId, since, { maxCount, maxBytes }) {
       const { rows } = await sql<RecordPage>`

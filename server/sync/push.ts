@@ -37,18 +37,17 @@ export async function pushBatch(
     repository,
     userId,
     async ({ stores: { records }, reader, latestVersion, saveOutput }) => {
+      // Repeats are rare, so they are detected by the write and not by a query ahead of the merge.
+      const output = await applyBatch(reader, ops, { deviceId, now, latestVersion, createId });
+      const resultsJson = JSON.stringify(output.results);
+      const batch = { userId, deviceId, batchSequence, contentHash, resultsJson };
+      if (await saveOutput(output, batch)) return output.results;
+
       const previous = await records.findBatch(userId, deviceId);
-      if (previous?.batchSequence === batchSequence && previous.contentHash === contentHash) {
-        return JSON.parse(previous.resultsJson) as OpResult[];
-      }
-      if (previous && batchSequence <= previous.batchSequence) {
+      if (previous?.batchSequence !== batchSequence || previous.contentHash !== contentHash) {
         throw new ApiError('batch_sequence_used', `batchSequence ${batchSequence} is already used`);
       }
-      const output = await applyBatch(reader, ops, { deviceId, now, latestVersion, createId });
-      await saveOutput(output);
-      const resultsJson = JSON.stringify(output.results);
-      await records.saveBatch({ userId, deviceId, batchSequence, contentHash, resultsJson });
-      return output.results;
+      return JSON.parse(previous.resultsJson) as OpResult[];
     },
   );
   return { results, databaseGeneration };

@@ -1,6 +1,6 @@
 import type { Timestamp } from '../../contract/records';
-import type { SyncVersion } from '../../contract/sync-protocol';
-import type { MergeOutput, RecordReader } from './merge';
+import type { PulledRecord, SyncVersion } from '../../contract/sync-protocol';
+import type { MergeOutput, RecordReader, StoredRecord } from './merge';
 
 /** A device's most recent batch. */
 export interface BatchRow {
@@ -24,13 +24,21 @@ export interface RecordPage {
   hasMore: boolean;
 }
 
+export function omitMergeState({
+  fieldTimestamps,
+  upsertVersions,
+  ...pulled
+}: StoredRecord): PulledRecord {
+  return pulled;
+}
+
 export interface RecordStore {
   /** Locks the account's row until the transaction ends, and returns its newest version. */
   lockAccount(userId: string): Promise<SyncVersion | undefined>;
   createReader(userId: string): RecordReader;
-  write(userId: string, output: Pick<MergeOutput, 'writes' | 'latestVersion'>): Promise<void>;
+  /** Returns false and writes nothing when the device of `batch` has reached its `batchSequence`. */
+  write(userId: string, output: MergeOutput, batch?: BatchRow): Promise<boolean>;
   findBatch(userId: string, deviceId: string): Promise<BatchRow | undefined>;
-  saveBatch(batch: BatchRow): Promise<void>;
   readPage(userId: string, since: SyncVersion, limits: PageLimits): Promise<RecordPage>;
   countSince(userId: string, since: SyncVersion): Promise<number>;
   /** Returns up to `limit` records with `deletedAt <= cutoff`, grouped by account. */

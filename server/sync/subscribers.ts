@@ -1,6 +1,7 @@
 import type { WebSocket } from '@fastify/websocket';
 
 import { canSync } from '../../contract/entitlement';
+import type { Timestamp } from '../../contract/records';
 import {
   EVENTS_CLOSE_CODES,
   type SyncVersion,
@@ -13,6 +14,8 @@ export interface Subscriber {
   socket: WebSocket;
   sessionId: string;
   userId: string;
+  /** Of the token that opened the socket, which must receive no records once that has expired. */
+  accessTokenExpiresAt: Timestamp;
   /** The newest version that has been sent. */
   version: SyncVersion;
 }
@@ -40,12 +43,14 @@ export class SubscriberRegistry {
 }
 
 /** Events from different processes can arrive out of order; the sent version never decreases. */
-export function sendVersion(subscriber: Subscriber, version: SyncVersion): void {
-  subscriber.version = Math.max(subscriber.version, version);
-  subscriber.socket.send(JSON.stringify({ version: subscriber.version } satisfies VersionEvent));
+export function sendVersion(subscriber: Subscriber, { version, changes }: VersionEvent): void {
+  const event: VersionEvent =
+    version > subscriber.version ? { version, changes } : { version: subscriber.version };
+  subscriber.version = event.version;
+  subscriber.socket.send(JSON.stringify(event));
 }
 
-/** Closes each socket whose session or plan has ended, and sends the others the newest version. */
+/** Closes each socket whose session, plan or token has ended; the others get the newest version. */
 export async function revalidateSubscribers(
   { repository, clock }: ServerContext,
   subscribers: Subscriber[],
@@ -60,8 +65,10 @@ export async function revalidateSubscribers(
       subscriber.socket.close(EVENTS_CLOSE_CODES.unauthorized);
     } else if (!canSync(computeEntitlement(details.purchases, now))) {
       subscriber.socket.close(EVENTS_CLOSE_CODES.planRequired);
+    } else if (subscriber.accessTokenExpiresAt <= now) {
+      subscriber.socket.close(EVENTS_CLOSE_CODES.tokenExpired);
     } else {
-      sendVersion(subscriber, details.syncVersion);
+      sendVersion(subscriber, { version: details.syncVersion });
     }
   }
 }

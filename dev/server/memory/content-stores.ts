@@ -1,6 +1,6 @@
 import type { FileRow, FileStore } from '../../../server/files/file-store';
 import type { RecordReader, StoredRecord } from '../../../server/sync/merge';
-import type { RecordStore } from '../../../server/sync/record-store';
+import { omitMergeState, type RecordStore } from '../../../server/sync/record-store';
 import type { OpenTable } from './tables';
 
 function createKey(userId: string, id: string | null): string {
@@ -44,20 +44,25 @@ export function createMemoryRecordStore(openTable: OpenTable): RecordStore {
     lockAccount: async (userId) =>
       openTable('users').get(userId) && (syncVersions.get(userId) ?? 0),
     createReader,
-    async write(userId, { writes, latestVersion }) {
+    async write(userId, { writes, latestVersion }, batch) {
+      if (batch) {
+        const key = createKey(userId, batch.deviceId);
+        if ((batches.get(key)?.batchSequence ?? 0) >= batch.batchSequence) return false;
+        batches.set(key, batch);
+      }
       for (const stored of writes) records.set(createKey(userId, stored.id), { userId, stored });
       syncVersions.set(userId, latestVersion);
+      return true;
     },
     findBatch: async (userId, deviceId) => batches.get(createKey(userId, deviceId)),
-    saveBatch: async (batch) => batches.set(createKey(batch.userId, batch.deviceId), batch),
     async readPage(userId, since, { maxCount, maxBytes }) {
       const candidates = selectRecords(userId, ({ syncVersion }) => syncVersion > since).sort(
         (left, right) => left.syncVersion - right.syncVersion,
       );
       const payloads: string[] = [];
       let byteCount = 0;
-      for (const { entity, id, parentId, syncVersion, record } of candidates.slice(0, maxCount)) {
-        const payload = JSON.stringify({ entity, id, parentId, syncVersion, record });
+      for (const stored of candidates.slice(0, maxCount)) {
+        const payload = JSON.stringify(omitMergeState(stored));
         payloads.push(payload);
         byteCount += Buffer.byteLength(payload);
         if (byteCount >= maxBytes) break;

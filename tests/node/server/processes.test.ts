@@ -140,6 +140,20 @@ test('a PostgreSQL crash gives 503, loses nothing acknowledged, and live events 
   }
 });
 
+test('every push is announced to the other process, up to and above the size of a NOTIFY', async () => {
+  const device = await createSignedInDevice();
+  const ops = createNoteOps();
+  await device.pushOps(ops);
+  const events = await openEventSocket({ ...device, serverUrl: servers[1].url });
+  let edit = ops[2];
+  for (let length = 2350; length < 2700; length += 10) {
+    edit = createEditOp(edit, { body: '語'.repeat(length) });
+    await device.pushOps([edit]);
+  }
+  await waitUntil(() => new Set(events.versions).size === 36);
+  expect(events.changes[0].records).toMatchObject([{ record: { body: '語'.repeat(2350) } }]);
+});
+
 test('a rate limit holds across processes', async () => {
   const body = { email: createAddress(), password: 'wrong' };
   const responses = await Promise.all(

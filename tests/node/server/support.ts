@@ -35,8 +35,12 @@ export async function openEventSocket(
   firstMessage = JSON.stringify({ accessToken: device.session.accessToken }),
 ) {
   const socket = new WebSocket(`${device.serverUrl.replace('http', 'ws')}/sync/events`);
-  const state = { socket, versions: [], closeCode: undefined };
-  socket.on('message', (data) => state.versions.push(JSON.parse(String(data)).version));
+  const state = { socket, versions: [], changes: [], closeCode: undefined };
+  socket.on('message', (data) => {
+    const { version, changes } = JSON.parse(String(data));
+    state.versions.push(version);
+    if (changes) state.changes.push(changes);
+  });
   socket.on('close', (code) => (state.closeCode = code));
   await once(socket, 'open');
   socket.send(firstMessage);

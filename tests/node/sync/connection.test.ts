@@ -48,7 +48,7 @@ describe('retries', () => {
 });
 
 describe('live updates', () => {
-  test('an edit costs one push and one pull per device, and idle devices send nothing', async () => {
+  test('an edit costs its device one push and one pull, and other devices send nothing', async () => {
     const { world, a, b, section } = await createSyncedPair();
     const routes: string[] = [];
     for (const { network } of [a, b]) network.beforeRequest = (route) => routes.push(route);
@@ -56,8 +56,19 @@ describe('live updates', () => {
     await world.scheduler.advanceTime(100);
     expect(await b.user.readVisibleBodies()).toEqual(['edited']);
     await world.scheduler.advanceTime(600_000);
-    expect(routes.filter((route) => route !== 'events')).toEqual(['push', 'pull', 'pull']);
+    expect(routes.filter((route) => route !== 'events')).toEqual(['push', 'pull']);
     expect(world.getCurrentTime() - b.status.getState().lastSyncedAt!).toBeLessThan(30_000);
+  });
+
+  test('a device that has missed an event pulls, and skips no record', async () => {
+    const { world, a, b, note, section } = await createSyncedPair();
+    b.network.beforeRequest = (route) => route === 'events' && world.scheduler.sleep(3000);
+    a.user.updateRecord(section, { body: 'delayed' });
+    await world.scheduler.advanceTime(100);
+    b.network.beforeRequest = () => {};
+    a.user.createSection(note.id, 'later');
+    await world.scheduler.advanceTime(100);
+    expect(await b.user.readVisibleBodies()).toEqual(['delayed', 'later']);
   });
 
   test('without the socket a device polls every 5 s, but only in the foreground', async () => {

@@ -1,4 +1,4 @@
-import { EVENTS_HEARTBEAT_MS, type SyncVersion } from '../../../../contract/sync-protocol';
+import { EVENTS_HEARTBEAT_MS, type VersionEvent } from '../../../../contract/sync-protocol';
 import type { SyncContext } from './types';
 
 const POLL_INTERVAL_MS = 5_000;
@@ -8,7 +8,7 @@ const MAX_RECONNECT_DELAY_MS = 60_000;
 
 interface LiveUpdateHandlers {
   onConnect(): void;
-  onVersion(version: SyncVersion): void;
+  onVersion(event: VersionEvent): void;
   /** Called every 5 s while there is no connection. */
   onPoll(): void;
 }
@@ -38,7 +38,7 @@ export function startLiveUpdates(
     if (!cancelPoll) schedulePoll();
   }
 
-  function handleVersion(version: SyncVersion): void {
+  function handleVersion(event: VersionEvent): void {
     cancelSocketTimer();
     cancelSocketTimer = startTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
     if (cancelPoll) {
@@ -47,7 +47,7 @@ export function startLiveUpdates(
       handlers.onConnect();
     } else {
       reconnectDelayMs = INITIAL_RECONNECT_DELAY_MS;
-      handlers.onVersion(version);
+      handlers.onVersion(event);
     }
   }
 
@@ -55,7 +55,7 @@ export function startLiveUpdates(
     let isOpen = true;
     cancelSocketTimer = startTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
     const disconnect = transport.connectEvents({
-      onVersion: (version) => isOpen && handleVersion(version),
+      onVersion: (event) => isOpen && handleVersion(event),
       onClose: () => isOpen && scheduleReconnect(),
     });
     closeSocket = () => {

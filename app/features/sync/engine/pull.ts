@@ -1,4 +1,4 @@
-import type { PulledRecord, PullResponse, SyncVersion } from '../../../../contract/sync-protocol';
+import type { PulledRecord, PullResponse, SyncVersion, VersionEvent } from '../../../../contract/sync-protocol';
 import { throwIfAborted } from './errors';
 import { storePulledRecords } from './storePulledRecords';
 import type { SyncContext } from './types';
@@ -6,6 +6,8 @@ import type { SyncContext } from './types';
 /** Limits of one transaction. Input events run between transactions. */
 const MAX_SLICE_RECORD_COUNT = 150;
 const MAX_SLICE_BODY_LENGTH = 150_000;
+
+type Page = Omit<PullResponse, 'databaseGeneration'>;
 
 function splitIntoSlices(records: PulledRecord[]): PulledRecord[][] {
   const slices: PulledRecord[][] = [];
@@ -23,14 +25,18 @@ function splitIntoSlices(records: PulledRecord[]): PulledRecord[][] {
   return slices;
 }
 
-/** `onProgress` receives the completed fraction before each further page. */
+/**
+ * `onProgress` receives the completed fraction before each further page. When the changes of
+ * `event` start at the cursor, they are stored without a request.
+ */
 export async function pullChanges(
   context: SyncContext,
   onProgress: (fraction: number) => void,
+  event?: VersionEvent,
 ): Promise<void> {
   const { database, queue, transport, signal } = context;
 
-  async function fetchPage(since: SyncVersion, skipCount = false): Promise<PullResponse> {
+  async function fetchPage(since: SyncVersion, skipCount = false): Promise<Page> {
     const databaseGeneration = queue.state.databaseGeneration ?? undefined;
     const page = await transport.pull({ since, databaseGeneration, skipCount }, signal);
     throwIfAborted(signal);
@@ -38,12 +44,18 @@ export async function pullChanges(
     return page;
   }
 
+  async function getFirstPage(since: SyncVersion): Promise<Page> {
+    if (event?.changes?.since !== since) return fetchPage(since);
+    const { records } = event.changes;
+    return { records, nextCursor: event.version, hasMore: false, remainingCount: 0 };
+  }
+
   throwIfAborted(signal);
-  let nextPage: Promise<PullResponse> | null = fetchPage(queue.state.lastPulledAt);
+  let nextPage: Promise<Page> | null = getFirstPage(queue.state.lastPulledAt);
   let storedCount = 0;
   let totalCount = 0;
   while (nextPage) {
-    const page: PullResponse = await nextPage;
+    const page: Page = await nextPage;
     // The next page downloads while this one is stored; the loop then rethrows its failure.
     nextPage = page.hasMore ? fetchPage(page.nextCursor, true) : null;
     nextPage?.catch(() => undefined);

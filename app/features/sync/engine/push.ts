@@ -52,11 +52,12 @@ export function countSendableOps({ queue }: SyncContext): number {
 /**
  * Sends as many ops as were queued at the start, so continuous typing cannot starve the pull.
  * `onProgress` receives the completed fraction before each batch of a large push.
+ * Returns the number of ops sent.
  */
 export async function pushChanges(
   context: SyncContext,
   onProgress: (fraction: number) => void,
-): Promise<void> {
+): Promise<number> {
   const { queue, deviceIdStore, signal } = context;
   await queueTabContents(context);
   const totalCount = countSendableOps(context);
@@ -83,4 +84,5 @@ export async function pushChanges(
     void queue.commit();
     sentCount += batch.length;
   }
+  return sentCount;
 }

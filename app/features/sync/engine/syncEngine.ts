@@ -1,4 +1,4 @@
-import type { SyncConflictCode } from '../../../../contract/sync-protocol';
+import type { SyncConflictCode, VersionEvent } from '../../../../contract/sync-protocol';
 import { listForeignTabs } from '../foreignTabs';
 import { SYNC_OFF, type SyncStatus } from '../syncStatus';
 import { copyForeignTabs, startCopyingTabs } from './copyForeignTabs';
@@ -12,6 +12,8 @@ import { publishQueueStatus } from './queueStatus';
 import { createRetryLoop } from './retryLoop';
 import type { SyncContext, SyncEngineOptions } from './types';
 import { claimUnownedTabs, queueEverything } from './uploadTabs';
+
+const UNKNOWN_VERSION: VersionEvent = { version: Infinity };
 
 export interface SyncEngine {
   /** Runs a cycle now, skipping the backoff. */
@@ -41,21 +43,22 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   let hasCheckedFiles = false;
   let repairedCount = 0;
   let stopLiveUpdates: (() => void) | null = null;
-  /** The version that the next cycle has to reach; Infinity when the newest one is unknown. */
-  let targetVersion = Infinity;
+  /** The version that the next cycle has to reach. */
+  let target = UNKNOWN_VERSION;
   let seenRevision = queue.revision;
 
-  async function exchangeChanges(): Promise<void> {
+  async function exchangeChanges(event: VersionEvent): Promise<void> {
     const isFirstSync = queue.state.lastSyncedAt === null;
     const reportProgress = (progress: number): void =>
       publishStatus({ status: 'syncing', progress });
     await copyForeignTabs(context);
-    await pushChanges(context, reportProgress);
+    const sentCount = await pushChanges(context, reportProgress);
     // Pulling everything again replaces the records that storage has damaged.
     const { quarantinedCount } = database.status.getState();
     if (quarantinedCount > repairedCount) queue.updateState({ lastPulledAt: 0 });
     repairedCount = quarantinedCount;
-    await pullChanges(context, reportProgress);
+    // `event` precedes the push, so its records would revert the pushed values.
+    await pullChanges(context, reportProgress, sentCount === 0 ? event : undefined);
     claimUnownedTabs(context, isFirstSync);
     queue.updateState({ lastSyncedAt: database.getCurrentTime() });
     void queue.commit();
@@ -64,7 +67,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     hasCheckedFiles = true;
     queues.purgingIds.setState((ids) => (ids.size > 0 ? new Set() : ids), true);
     const hasMoreOps = countSendableOps(context) > 0;
-    if (hasMoreOps) requestVersion(Infinity);
+    if (hasMoreOps) requestVersion(UNKNOWN_VERSION);
     publishStatus({
       status: hasMoreOps ? 'syncing' : 'idle',
       progress: hasMoreOps && isFirstSync ? 0 : null,
@@ -72,16 +75,17 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   }
 
   async function runCycle(): Promise<void> {
-    if (targetVersion <= queue.state.lastPulledAt && countSendableOps(context) === 0) return;
-    targetVersion = 0;
+    const event = target;
+    if (event.version <= queue.state.lastPulledAt && countSendableOps(context) === 0) return;
+    target = { version: 0 };
     try {
       await queue.load();
       // A retry keeps showing the failure until it succeeds, so the banner does not flicker.
       publishStatus(status.getState().status === 'idle' ? { status: 'syncing' } : {});
-      await exchangeChanges();
+      await exchangeChanges(event);
     } catch (error) {
       if (controller.signal.aborted) return;
-      targetVersion = Infinity;
+      target = UNKNOWN_VERSION;
       if (getErrorCode(error) !== ('generation_mismatch' satisfies SyncConflictCode)) {
         if (getErrorStatus(error) === undefined) console.error('The sync cycle failed', error);
         publishStatus({ status: isTransientError(error) ? 'offline' : 'error', progress: null });
@@ -92,16 +96,16 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     }
   }
 
-  function requestVersion(version: number): void {
-    targetVersion = Math.max(targetVersion, version);
+  function requestVersion(event: VersionEvent): void {
+    if (event.version > target.version) target = event;
     cycleLoop.requestRun();
-    if (version > queue.state.lastPulledAt || status.getState().status !== 'idle') return;
+    if (event.version > queue.state.lastPulledAt || status.getState().status !== 'idle') return;
     queue.updateState({ lastSyncedAt: database.getCurrentTime() });
     publishStatus();
   }
 
   function syncNow(): void {
-    targetVersion = Infinity;
+    target = UNKNOWN_VERSION;
     cycleLoop.runNow();
     fileTransfers.retry(false);
   }
@@ -113,7 +117,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     stopLiveUpdates = startLiveUpdates(context, {
       onConnect: syncNow,
       onVersion: requestVersion,
-      onPoll: () => requestVersion(Infinity),
+      onPoll: () => requestVersion(UNKNOWN_VERSION),
     });
     syncNow();
   }

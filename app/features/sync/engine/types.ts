@@ -5,7 +5,7 @@ import type {
   PullResponse,
   PushRequest,
   PushResponse,
-  SyncVersion,
+  VersionEvent,
 } from '../../../../contract/sync-protocol';
 import type { Database } from '../../../data/database';
 import type { SyncQueue } from '../queue/SyncQueue';
@@ -13,7 +13,7 @@ import type { SyncQueues } from '../queue/syncQueues';
 import type { SyncStatus } from '../syncStatus';
 
 export interface EventHandlers {
-  onVersion(version: SyncVersion): void;
+  onVersion(event: VersionEvent): void;
   /** Called at most once, also when the connection could not be opened. */
   onClose(): void;
 }

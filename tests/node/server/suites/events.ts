@@ -1,9 +1,9 @@
 import { TRIAL_DURATION_MS } from '../../../../contract/entitlement';
 import { EVENTS_CLOSE_CODES } from '../../../../contract/sync-protocol';
-import { createNoteOps } from '../../../../dev/server/test-ops';
+import { createEditOp, createNoteOps } from '../../../../dev/server/test-ops';
 import { openEventSocket, waitUntil } from '../support';
 
-const { unauthorized, planRequired } = EVENTS_CLOSE_CODES;
+const { unauthorized, planRequired, tokenExpired } = EVENTS_CLOSE_CODES;
 
 export function describeEvents(stack) {
   test("a socket receives its own account's versions and no other's", async () => {
@@ -17,6 +17,19 @@ export function describeEvents(stack) {
     expect([...new Set(events.versions)]).toEqual([0, syncVersion]);
   });
 
+  test('an event carries the records of a small push, exactly as a pull returns them', async () => {
+    const { device } = await stack.createAccount();
+    const events = await openEventSocket(device);
+    const ops = createNoteOps('base');
+    await device.pushOps([...ops, ...createNoteOps('x'.repeat(8000))]);
+    const since = (await device.pullRecords()).at(-1).syncVersion;
+    const edit = createEditOp(ops[2], { body: 'a\0 \ud800' });
+    const renames = [createEditOp(ops[0], { name: 'Tab' }), createEditOp(edit, { heading: 'Goal' })];
+    await device.pushOps([edit, ...renames]);
+    await waitUntil(() => events.changes.length > 0);
+    expect(events.changes).toEqual([{ since, records: await device.pullRecords(since) }]);
+  });
+
   test.each([
     ['{"accessToken":"unknown"}', unauthorized],
     ['not JSON', unauthorized],
@@ -28,6 +41,7 @@ export function describeEvents(stack) {
 
   test.each([
     ['the end of the trial', planRequired, 'trial', () => stack.advanceClock(TRIAL_DURATION_MS)],
+    ['the expiry of its token', tokenExpired, 'trial', () => stack.advanceClock(15 * 60_000)],
     [
       'a refund',
       planRequired,

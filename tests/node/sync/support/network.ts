@@ -3,6 +3,7 @@ import {
   EVENTS_HEARTBEAT_MS,
   type PushOp,
   type PushRequest,
+  type VersionEvent,
 } from '../../../../contract/sync-protocol';
 import { createHttpError, type Account } from './server';
 import type { World } from './world';
@@ -74,13 +75,11 @@ export function createNetwork({ scheduler, random }: World, files: Map<string, s
       },
       connectEvents({ onVersion, onClose }) {
         let cancelHeartbeat = () => {};
-        function sendVersion() {
+        function sendVersion({ changes }: Partial<VersionEvent> = {}) {
           cancelHeartbeat();
           cancelHeartbeat = scheduler.startTimer(sendVersion, EVENTS_HEARTBEAT_MS);
-          sendRequest('events', async () => account.getData().latestVersion).then(
-            onVersion,
-            onClose,
-          );
+          const event = { version: account.getData().latestVersion, changes };
+          sendRequest('events', async () => event).then(onVersion, onClose);
         }
         const unsubscribe = account.subscribe(sendVersion);
         sendVersion();

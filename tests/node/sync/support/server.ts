@@ -39,12 +39,13 @@ export function createAccount(getCurrentTime: () => number, createId: () => stri
   repository.runTransaction = (operation) =>
     runTransaction((stores) => {
       const { write } = stores.records;
-      stores.records.write = (_, output) => {
+      stores.records.write = async (_, output, batch) => {
+        if (!(await write(userId, output, batch))) return false;
         account.onWrite(output.writes);
         for (const stored of output.writes) data.records.set(stored.id, stored);
         for (const id of output.purgedAttachmentIds) data.files.delete(id);
         data.latestVersion = output.latestVersion;
-        return write(userId, output);
+        return true;
       };
       return operation(stores);
     });
