@@ -9,7 +9,11 @@ export const FILE_HASH_HEADER = 'x-content-sha256';
 
 /** The server repeats its newest version at this interval, so a client can detect a dead socket. */
 export const EVENTS_HEARTBEAT_MS = 25_000;
-export const EVENTS_CLOSE_CODES = { unauthorized: 4401, planRequired: 4403, tokenExpired: 4408 } as const;
+export const EVENTS_CLOSE_CODES = {
+  unauthorized: 4401,
+  planRequired: 4403,
+  tokenExpired: 4408,
+} as const;
 
 export const CONFLICT_COPY_HEADING = 'Conflict copy';
 export const RECOVERED_TAB_NAME = 'Recovered';
@@ -73,7 +77,7 @@ export interface PurgeOp extends OpBase {
 
 export type PushOp = UpsertOp | DeleteOp | PurgeOp;
 
-export type RejectionCode = 'invalid_op' | 'parent_missing' | 'record_purged';
+export type RejectionCode = 'invalid_op' | 'parent_missing' | 'record_purged' | 'quota_exceeded';
 
 /** `conflict`: a field lost, a conflict copy was written, or a delete or purge was skipped. */
 export type OpResult =

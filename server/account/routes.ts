@@ -19,9 +19,9 @@ import {
 import { hashPassword } from '../auth/passwords';
 import { serializeUser } from '../auth/sessions';
 import type { ServerPlugin } from '../context';
-import { getQuotaBytes } from '../files/quota';
 import { createDeletionEmail, createNoAccountEmail } from '../mail/messages';
 import { deleteAccount } from './delete-account';
+import { getQuotaBytes } from './quota';
 
 export const accountRoutes: ServerPlugin = async (server, context) => {
   const { repository, rateLimiter, clock, configuration } = context;
@@ -34,7 +34,7 @@ export const accountRoutes: ServerPlugin = async (server, context) => {
       return {
         user: serializeUser(user),
         storage: {
-          usedBytes: await repository.files.sumBytes(user.id),
+          usedBytes: await repository.records.getUsedBytes(user.id),
           quotaBytes: getQuotaBytes(configuration, entitlement),
         },
       };

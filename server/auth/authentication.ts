@@ -5,6 +5,7 @@ import { ApiError } from '../api-error';
 import { computeEntitlement } from '../billing/purchases';
 import type { ServerContext } from '../context';
 import { hashText } from '../hashing';
+import type { RateLimitName } from '../http/rate-limiter';
 import type { SessionDetails } from './session-store';
 
 export interface Principal extends SessionDetails {
@@ -36,21 +37,28 @@ export async function authenticateSession(
   return { ...details, entitlement: computeEntitlement(details.purchases, now) };
 }
 
-/** Authenticates `accessToken` and checks the plan, as every sync and file request must. */
+/** Checks `accessToken`, the plan and the rate limit, as every sync and file request must. */
 export async function authorizeSync(
   context: ServerContext,
   accessToken: string,
+  rateLimitName: RateLimitName,
 ): Promise<Principal> {
   const principal = await authenticateSession(context, accessToken);
   assertSyncPlan(principal.entitlement);
+  await context.rateLimiter.consume(rateLimitName, principal.user.id);
   return principal;
 }
 
 /** Authorizes every request of the plugin `server` before its body is read. */
-export function requireSyncAccess(server: FastifyInstance, context: ServerContext): void {
+export function requireSyncAccess(
+  server: FastifyInstance,
+  context: ServerContext,
+  rateLimitName: RateLimitName,
+): void {
   server.decorateRequest('principal', null);
   server.addHook('preParsing', async (request) => {
-    request.setDecorator('principal', await authorizeSync(context, getBearerToken(request)));
+    const principal = await authorizeSync(context, getBearerToken(request), rateLimitName);
+    request.setDecorator('principal', principal);
   });
 }
 

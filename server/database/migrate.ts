@@ -3,9 +3,14 @@ import { Kysely, Migrator, PostgresDialect, sql, type MigrationProvider } from '
 import { createConnectionPool } from './connection';
 import * as accounts from './migrations/0001-accounts';
 import * as sync from './migrations/0002-sync';
+import * as storageUsage from './migrations/0003-storage-usage';
 
 /** Applied in the order of their names. A released migration never changes. */
-const MIGRATIONS = { '0001-accounts': accounts, '0002-sync': sync };
+const MIGRATIONS = {
+  '0001-accounts': accounts,
+  '0002-sync': sync,
+  '0003-storage-usage': storageUsage,
+};
 
 async function assertEncoding(database: Kysely<unknown>): Promise<void> {
   const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(database);

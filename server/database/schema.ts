@@ -25,7 +25,8 @@ interface RecordTable {
 /** Kysely's CamelCasePlugin maps these names to the snake_case names of the migrations. */
 export type Database = Kysely<{
   databaseState: { generation: string };
-  users: UserRow & { syncVersion: Generated<number> };
+  /** `recordBytes` is the total size of the account's `payload` values. */
+  users: UserRow & { syncVersion: Generated<number>; recordBytes: Generated<number> };
   emailLinks: EmailLinkRow;
   sessions: SessionRow;
   purchases: PurchaseRow;

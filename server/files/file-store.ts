@@ -15,7 +15,6 @@ export interface FileRow {
 export interface FileStore {
   find(userId: string, attachmentId: string): Promise<FileRow | undefined>;
   listAttachmentIds(userId: string): Promise<string[]>;
-  sumBytes(userId: string): Promise<number>;
   insert(file: FileRow): Promise<void>;
   /** Writes nothing when the upload has been deleted. */
   writeChunk(file: FileRow, chunkIndex: number, data: Buffer): Promise<void>;

@@ -27,15 +27,6 @@ export function createPostgresFileStore(database: Database): FileStore {
       return rows.map(({ attachmentId }) => attachmentId);
     },
 
-    async sumBytes(userId) {
-      const { totalBytes } = await database
-        .selectFrom('files')
-        .select(({ fn }) => fn.sum<number | null>('sizeBytes').as('totalBytes'))
-        .where('userId', '=', userId)
-        .executeTakeFirstOrThrow();
-      return totalBytes ?? 0;
-    },
-
     async insert(file) {
       await database.insertInto('files').values(file).execute();
     },

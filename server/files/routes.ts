@@ -36,7 +36,7 @@ async function* readChunks(files: FileStore, file: FileRow): AsyncGenerator<Buff
 
 export const fileRoutes: ServerPlugin = async (server, context) => {
   const { files } = context.repository;
-  requireSyncAccess(server, context);
+  requireSyncAccess(server, context, 'fileRequestsPerUser');
   // The handler streams the body, whatever type the client declares.
   server.removeAllContentTypeParsers();
   server.addContentTypeParser('*', async () => undefined);

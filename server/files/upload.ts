@@ -1,13 +1,13 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { MAX_ATTACHMENT_BYTES } from '../../contract/limits';
+import { getQuotaBytes } from '../account/quota';
 import { ApiError } from '../api-error';
 import type { Principal } from '../auth/authentication';
 import type { ServerContext } from '../context';
 import { runAccountTransaction } from '../sync/account-transaction';
 import { markFileStored, type RecordReader, type StoredRecord } from '../sync/merge';
 import type { FileRow, FileStore } from './file-store';
-import { getQuotaBytes } from './quota';
 
 const CHUNK_BYTES = 256 * 1024;
 
@@ -43,15 +43,16 @@ function reserveFile(
   { user, entitlement }: Principal,
   { attachmentId, sha256 }: Upload,
 ): Promise<FileRow> {
-  return runAccountTransaction(repository, user.id, async ({ stores: { files }, reader }) => {
+  return runAccountTransaction(repository, user.id, async ({ stores, reader }) => {
+    const { files, records } = stores;
     const { sizeBytes } = await readAttachment(reader, attachmentId);
     const existingFile = await files.find(user.id, attachmentId);
     if (existingFile?.isComplete) return existingFile;
     if (existingFile) await files.delete(user.id, [attachmentId]);
 
     const quotaBytes = getQuotaBytes(configuration, entitlement);
-    if ((await files.sumBytes(user.id)) + sizeBytes > quotaBytes) {
-      throw new ApiError('quota_exceeded', `The account's files would exceed ${quotaBytes} bytes`);
+    if ((await records.getUsedBytes(user.id)) + sizeBytes > quotaBytes) {
+      throw new ApiError('quota_exceeded', `The account's data would exceed ${quotaBytes} bytes`);
     }
     const file: FileRow = {
       userId: user.id,

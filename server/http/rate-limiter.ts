@@ -1,10 +1,11 @@
-import { RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
 
 import { ApiError } from '../api-error';
 import { hashText } from '../hashing';
 import { getClientNetwork } from '../network';
 import type { Repository } from '../repository';
 
+const MINUTE_SECONDS = 60;
 const QUARTER_HOUR_SECONDS = 15 * 60;
 const DAY_SECONDS = 24 * 60 * 60;
 
@@ -16,9 +17,12 @@ const RATE_LIMITS = {
   passwordAttemptsPerIp: { points: 50, duration: QUARTER_HOUR_SECONDS },
   passwordChangesPerUser: { points: 10, duration: QUARTER_HOUR_SECONDS },
   trialsPerIp: { points: 10, duration: DAY_SECONDS },
+  // Counted in each process, since a shared count would add a database write to every request.
+  syncRequestsPerUser: { points: 3000, duration: MINUTE_SECONDS, isPerProcess: true },
+  fileRequestsPerUser: { points: 3000, duration: MINUTE_SECONDS, isPerProcess: true },
 };
 
-type RateLimitName = keyof typeof RATE_LIMITS;
+export type RateLimitName = keyof typeof RATE_LIMITS;
 
 export interface RateLimiter {
   /** Counts one request of `subject`, and throws `rate_limited` above the limit. */
@@ -33,10 +37,15 @@ function createKey(name: RateLimitName, subject: string): string {
 
 export function createRateLimiter(repository: Repository, multiplier: number): RateLimiter {
   const limiters = Object.fromEntries(
-    Object.entries(RATE_LIMITS).map(([keyPrefix, { points, duration }]) => [
-      keyPrefix,
-      repository.createRateLimiter({ keyPrefix, points: Math.ceil(points * multiplier), duration }),
-    ]),
+    Object.entries(RATE_LIMITS).map(([keyPrefix, limit]) => {
+      const points = Math.ceil(limit.points * multiplier);
+      const options = { keyPrefix, points, duration: limit.duration };
+      const limiter =
+        'isPerProcess' in limit
+          ? new RateLimiterMemory(options)
+          : repository.createRateLimiter(options);
+      return [keyPrefix, limiter];
+    }),
   ) as Record<RateLimitName, RateLimiterAbstract>;
 
   return {

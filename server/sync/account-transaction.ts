@@ -1,14 +1,13 @@
-import type { SyncVersion, VersionEvent } from '../../contract/sync-protocol';
+import type { VersionEvent } from '../../contract/sync-protocol';
 import { ApiError } from '../api-error';
 import type { Repository, Stores } from '../repository';
 import type { MergeOutput, RecordReader } from './merge';
-import type { BatchRow } from './record-store';
+import type { AccountState, BatchRow } from './record-store';
 import { createVersionEvent } from './version-event';
 
-export interface AccountTransaction {
+export interface AccountTransaction extends AccountState {
   stores: Stores;
   reader: RecordReader;
-  latestVersion: SyncVersion;
   /** Returns false, and saves nothing, when the sequence of `batch` is already used. */
   saveOutput(output: MergeOutput, batch?: BatchRow): Promise<boolean>;
 }
@@ -25,17 +24,17 @@ export async function runAccountTransaction<T>(
   let event: VersionEvent | undefined;
   const result = await repository.runTransaction(async (stores) => {
     const { records, files } = stores;
-    const latestVersion = await records.lockAccount(userId);
-    if (latestVersion === undefined) throw new ApiError('unauthorized', 'The account was deleted');
+    const account = await records.lockAccount(userId);
+    if (!account) throw new ApiError('unauthorized', 'The account was deleted');
     return operation({
+      ...account,
       stores,
       reader: records.createReader(userId),
-      latestVersion,
       async saveOutput(output, batch) {
         const { writes, purgedAttachmentIds } = output;
         if (!(await records.write(userId, output, batch))) return false;
         if (purgedAttachmentIds.length > 0) await files.delete(userId, purgedAttachmentIds);
-        if (writes.length > 0) event = createVersionEvent(latestVersion, output);
+        if (writes.length > 0) event = createVersionEvent(account.latestVersion, output);
         return true;
       },
     });

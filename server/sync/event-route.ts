@@ -52,12 +52,17 @@ export const eventRoute: ServerPlugin = async (server, context) => {
   function startRevalidation(subscribers: Subscriber[]): void {
     revalidateSubscribers(context, subscribers).catch((error: unknown) => {
       server.log.warn({ err: error }, 'Socket revalidation failed');
-      for (const subscriber of subscribers) sendVersion(subscriber, { version: subscriber.version });
+      for (const subscriber of subscribers)
+        sendVersion(subscriber, { version: subscriber.version });
     });
   }
 
   async function addSubscriber(socket: WebSocket, message: string): Promise<void> {
-    const { session, syncVersion } = await authorizeSync(context, parseAccessToken(message));
+    const { session, syncVersion } = await authorizeSync(
+      context,
+      parseAccessToken(message),
+      'syncRequestsPerUser',
+    );
     if (socket.readyState !== socket.OPEN) return;
     const subscriber = {
       socket,

@@ -2,24 +2,40 @@ import { sql } from 'kysely';
 
 import type { Database } from '../database/schema';
 import { createPostgresRecordReader } from './postgres-record-reader';
-import { omitMergeState, type RecordPage, type RecordStore } from './record-store';
+import {
+  omitMergeState,
+  type AccountState,
+  type RecordPage,
+  type RecordStore,
+} from './record-store';
+
+const USED_BYTES = sql<number>`
+  record_bytes + (select coalesce(sum(size_bytes), 0) from files where user_id = users.id)`;
 
 export function createPostgresRecordStore(database: Database): RecordStore {
   return {
     async lockAccount(userId) {
+      const { rows } = await sql<AccountState>`
+        select sync_version as latest_version, ${USED_BYTES} as used_bytes
+        from users where id = ${userId} for no key update`.execute(database);
+      return rows[0];
+    },
+
+    async getUsedBytes(userId) {
       const user = await database
         .selectFrom('users')
-        .select('syncVersion')
+        .select(USED_BYTES.as('usedBytes'))
         .where('id', '=', userId)
-        .forNoKeyUpdate()
         .executeTakeFirst();
-      return user?.syncVersion;
+      return user?.usedBytes ?? 0;
     },
 
     createReader: (userId) => createPostgresRecordReader(database, userId),
 
     async write(userId, { writes, latestVersion }, batch) {
+      const ids = writes.map(({ id }) => id);
       const payloads = writes.map((stored) => JSON.stringify(omitMergeState(stored)));
+      const payloadBytes = payloads.reduce((sum, payload) => sum + Buffer.byteLength(payload), 0);
       const mergeStates = writes.map(({ fieldTimestamps, upsertVersions }) =>
         JSON.stringify({ fieldTimestamps, upsertVersions }),
       );
@@ -38,7 +54,14 @@ export function createPostgresRecordStore(database: Database): RecordStore {
           where batches.batch_sequence < excluded.batch_sequence
           returning device_id
         ), account as (
-          update users set sync_version = ${latestVersion}
+          update users set
+            sync_version = ${latestVersion},
+            record_bytes = record_bytes + ${payloadBytes} - (
+              select coalesce(sum(
+                (select octet_length(payload) from records where user_id = ${userId} and id = replaced_id)
+              ), 0)
+              from unnest(${ids}::uuid[]) as replaced_id
+            )
           where id = ${userId} and (${batch === undefined} or exists (table saved_batch))
           returning id
         ), saved_records as (
@@ -46,7 +69,7 @@ export function createPostgresRecordStore(database: Database): RecordStore {
             user_id, id, entity, parent_id, sync_version, deleted_at, is_tombstone, merge_state, payload
           )
           select * from account, unnest(
-            ${writes.map(({ id }) => id)}::uuid[],
+            ${ids}::uuid[],
             ${writes.map(({ entity }) => entity)}::text[],
             ${writes.map(({ parentId }) => parentId)}::uuid[],
             ${writes.map(({ syncVersion }) => syncVersion)}::bigint[],

@@ -10,6 +10,7 @@ import { applyBatch } from './merge';
 interface PushContext {
   userId: string;
   databaseGeneration: string;
+  quotaBytes: number;
   now: Timestamp;
   createId(): string;
 }
@@ -26,7 +27,7 @@ function hashOps(ops: unknown[]): string {
 /** Applies a batch exactly once; a repeat of the device's latest batch gets the stored results. */
 export async function pushBatch(
   repository: Repository,
-  { userId, databaseGeneration, now, createId }: PushContext,
+  { userId, databaseGeneration, quotaBytes, now, createId }: PushContext,
   request: Omit<PushRequest, 'ops'> & { ops: unknown[] },
 ): Promise<PushResponse> {
   assertGeneration(databaseGeneration, request.databaseGeneration);
@@ -36,9 +37,16 @@ export async function pushBatch(
   const results = await runAccountTransaction(
     repository,
     userId,
-    async ({ stores: { records }, reader, latestVersion, saveOutput }) => {
+    async ({ stores: { records }, reader, latestVersion, usedBytes, saveOutput }) => {
+      const isStorageFull = usedBytes >= quotaBytes;
       // Repeats are rare, so they are detected by the write and not by a query ahead of the merge.
-      const output = await applyBatch(reader, ops, { deviceId, now, latestVersion, createId });
+      const output = await applyBatch(reader, ops, {
+        deviceId,
+        now,
+        latestVersion,
+        isStorageFull,
+        createId,
+      });
       const resultsJson = JSON.stringify(output.results);
       const batch = { userId, deviceId, batchSequence, contentHash, resultsJson };
       if (await saveOutput(output, batch)) return output.results;

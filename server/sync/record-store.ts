@@ -11,6 +11,12 @@ export interface BatchRow {
   resultsJson: string;
 }
 
+export interface AccountState {
+  latestVersion: SyncVersion;
+  /** The size of the account's records and files. */
+  usedBytes: number;
+}
+
 export interface PageLimits {
   maxCount: number;
   /** The page ends with the record that reaches this size. */
@@ -33,8 +39,12 @@ export function omitMergeState({
 }
 
 export interface RecordStore {
-  /** Locks the account's row until the transaction ends, and returns its newest version. */
-  lockAccount(userId: string): Promise<SyncVersion | undefined>;
+  /**
+   * Locks the account's row until the transaction ends. After waiting for the lock, `usedBytes`
+   * can predate the previous holder's changes to files.
+   */
+  lockAccount(userId: string): Promise<AccountState | undefined>;
+  getUsedBytes(userId: string): Promise<number>;
   createReader(userId: string): RecordReader;
   /** Returns false and writes nothing when the device of `batch` has reached its `batchSequence`. */
   write(userId: string, output: MergeOutput, batch?: BatchRow): Promise<boolean>;

@@ -4,6 +4,7 @@ import { constants, gzip } from 'node:zlib';
 
 import { pullQuerySchema, pushRequestSchema } from '../../contract/sync';
 import { MAX_BATCH_BYTES } from '../../contract/sync-protocol';
+import { getQuotaBytes } from '../account/quota';
 import { getPrincipal, requireSyncAccess } from '../auth/authentication';
 import type { ServerPlugin } from '../context';
 import { pullPage } from './pull';
@@ -15,17 +16,18 @@ const MIN_COMPRESSED_LENGTH = 16 * 1024;
 const GZIP_OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 };
 
 export const syncRoutes: ServerPlugin = async (server, context) => {
-  const { repository, clock } = context;
-  requireSyncAccess(server, context);
+  const { repository, clock, configuration } = context;
+  requireSyncAccess(server, context, 'syncRequestsPerUser');
 
   server.post(
     '/sync/push',
     { bodyLimit: PUSH_BODY_LIMIT_BYTES, schema: { body: pushRequestSchema } },
     async (request) => {
-      const { user, databaseGeneration } = getPrincipal(request);
+      const { user, entitlement, databaseGeneration } = getPrincipal(request);
+      const quotaBytes = getQuotaBytes(configuration, entitlement);
       return pushBatch(
         repository,
-        { userId: user.id, databaseGeneration, now: clock.now(), createId: randomUUID },
+        { userId: user.id, databaseGeneration, quotaBytes, now: clock.now(), createId: randomUUID },
         request.body,
       );
     },

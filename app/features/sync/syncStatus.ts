@@ -43,10 +43,10 @@ export function listFailures({
   transfers,
 }: Pick<SyncStatus, 'failedOps' | 'transfers'>): SyncFailure[] {
   return [
-    ...failedOps.map(({ entityId, noteId }): SyncFailure => ({
+    ...failedOps.map(({ entityId, noteId, failureCode }): SyncFailure => ({
       entityId,
       noteId,
-      reason: 'rejected',
+      reason: failureCode === 'quota_exceeded' ? failureCode : 'rejected',
     })),
     ...Object.entries(transfers).flatMap(([entityId, transfer]) =>
       'failure' in transfer ? { entityId, noteId: transfer.noteId, reason: transfer.failure } : [],

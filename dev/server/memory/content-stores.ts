@@ -40,9 +40,19 @@ export function createMemoryRecordStore(openTable: OpenTable): RecordStore {
     };
   }
 
+  function sumUsedBytes(userId: string): number {
+    const recordRows = records.filter((row) => row.userId === userId);
+    const fileRows = openTable('files').filter((row) => row.userId === userId);
+    return [...recordRows, ...fileRows].reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  }
+
   return {
     lockAccount: async (userId) =>
-      openTable('users').get(userId) && (syncVersions.get(userId) ?? 0),
+      openTable('users').get(userId) && {
+        latestVersion: syncVersions.get(userId) ?? 0,
+        usedBytes: sumUsedBytes(userId),
+      },
+    getUsedBytes: async (userId) => sumUsedBytes(userId),
     createReader,
     async write(userId, { writes, latestVersion }, batch) {
       if (batch) {
@@ -50,7 +60,10 @@ export function createMemoryRecordStore(openTable: OpenTable): RecordStore {
         if ((batches.get(key)?.batchSequence ?? 0) >= batch.batchSequence) return false;
         batches.set(key, batch);
       }
-      for (const stored of writes) records.set(createKey(userId, stored.id), { userId, stored });
+      for (const stored of writes) {
+        const sizeBytes = Buffer.byteLength(JSON.stringify(omitMergeState(stored)));
+        records.set(createKey(userId, stored.id), { userId, stored, sizeBytes });
+      }
       syncVersions.set(userId, latestVersion);
       return true;
     },
@@ -100,8 +113,6 @@ export function createMemoryFileStore(openTable: OpenTable): FileStore {
     find: async (userId, attachmentId) => files.get(createKey(userId, attachmentId)),
     listAttachmentIds: async (userId) =>
       files.filter((file) => file.userId === userId).map((file) => file.attachmentId),
-    sumBytes: async (userId) =>
-      files.filter((file) => file.userId === userId).reduce((sum, file) => sum + file.sizeBytes, 0),
     insert: async (file) => files.set(getKey(file), { ...file, chunks: [] }),
     async writeChunk(file, chunkIndex, data) {
       const chunks = getChunks(file)?.slice(0, chunkIndex);

@@ -14,7 +14,7 @@ interface RowByTable {
   sessions: SessionRow;
   purchases: PurchaseRow;
   customerPurchaseIds: string[];
-  records: { userId: string; stored: StoredRecord };
+  records: { userId: string; stored: StoredRecord; sizeBytes: number };
   batches: BatchRow;
   files: FileRow & { chunks: Buffer[] };
 }

@@ -8,6 +8,7 @@ import {
 import { deleteRecord, purgeRecord } from './merge-delete';
 import { insertRecord, updateRecord } from './merge-upsert';
 import { SERVER_WRITER_ID, type RecordSet } from './record-set';
+import { needsStorage } from './storage-growth';
 import type { MergeContext, StoredRecord } from './types';
 
 /**
@@ -27,6 +28,11 @@ function mergeUpsert(records: RecordSet, op: UpsertOp, context: MergeContext): O
   const stored = records.getRecord(op.entityId);
   if (stored && 'noteId' in op.record && op.record.noteId !== stored.parentId) {
     return rejectOp(records, stored, 'invalid_op');
+  }
+  if (context.isStorageFull && needsStorage(op, stored)) {
+    // No move is rejected here, so the op counts as the sender's, who can then delete the record.
+    if (stored) records.renewVersion(stored, context.deviceId);
+    return { status: 'rejected', code: 'quota_exceeded' };
   }
   if (op.entity !== 'tab' && (!stored || op.changedFields.tabId !== undefined)) {
     const parent = records.getRecord(getParentId(op.record));

@@ -29,6 +29,8 @@ export interface VersionClock {
 
 export interface MergeContext extends VersionClock {
   deviceId: string;
+  /** Rejects the ops that need more storage. */
+  isStorageFull: boolean;
   createId(): string;
 }
 

@@ -11,6 +11,12 @@ export const downloadFile = (device, id) => device.sendRequest('GET', `/files/${
 export const getStorage = async (device) =>
   (await device.sendRequest('GET', '/account/summary')).body.storage;
 
+/** Returns the part of `usedBytes` that the account's records do not explain. */
+export async function getFileBytes(device) {
+  const payloads = (await device.pullRecords()).map((pulled) => JSON.stringify(pulled));
+  return (await getStorage(device)).usedBytes - Buffer.byteLength(payloads.join(''));
+}
+
 export async function pushAttachment(device, sizeBytes) {
   const ops = createNoteOps();
   const op = createInsertOp('attachment', { noteId: ops[1].entityId, sizeBytes });
@@ -28,7 +34,7 @@ export async function startUpload(device, { id, content }) {
     },
   });
   request.write(content.subarray(0, -1));
-  await waitUntil(async () => (await getStorage(device)).usedBytes > 0);
+  await waitUntil(async () => (await getFileBytes(device)) > 0);
   return {
     abort: () => request.on('error', () => {}).destroy(),
     async finish() {

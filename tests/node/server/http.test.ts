@@ -248,6 +248,29 @@ describe('rate limits', () => {
   });
 });
 
+test.each([
+  ['/sync/pull', 200, `/files/${randomUUID()}`, 404],
+  [`/files/${randomUUID()}`, 404, '/sync/pull', 200],
+])(
+  'the rate limit of route %# affects no other account or route',
+  async (path, status, otherPath, otherStatus) => {
+    const variables = { RATE_LIMIT_MULTIPLIER: '0.02' };
+    const limitedStack = await startTestStack({ storage: 'memory', inbox, variables });
+    try {
+      const { device } = await limitedStack.createAccount();
+      const { device: otherDevice } = await limitedStack.createAccount();
+      for (let index = 0; index < 60; index += 1) {
+        expect((await device.sendRequest('GET', path)).status).toBe(status);
+      }
+      expectError(await device.sendRequest('GET', path), 'rate_limited');
+      expect((await device.sendRequest('GET', otherPath)).status).toBe(otherStatus);
+      expect((await otherDevice.sendRequest('GET', path)).status).toBe(status);
+    } finally {
+      await limitedStack.stop();
+    }
+  },
+);
+
 describe('fault injection', () => {
   test.each([
     ['refuse', 503, 0],

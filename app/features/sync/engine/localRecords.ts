@@ -46,6 +46,17 @@ export function isForeignRecord({ database, userId }: SyncContext, target: OpTar
   return tabId !== undefined && (selectTab(state, tabId)?.ownerId ?? userId) !== userId;
 }
 
+export function collectIdsWithAncestors(
+  { notes }: DatabaseState,
+  targets: readonly OpTarget[],
+): Set<string> {
+  return new Set(
+    targets
+      .flatMap(({ entityId, noteId }) => [entityId, noteId, notes.get(noteId ?? '')?.tabId])
+      .filter((id) => typeof id === 'string'),
+  );
+}
+
 export function listNoteIds(state: DatabaseState, tabId: string): string[] {
   const { live, deleted } = selectNoteIndex(state, tabId);
   return [...live, ...deleted].map(({ id }) => id);

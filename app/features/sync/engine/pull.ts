@@ -1,4 +1,10 @@
-import type { PulledRecord, PullResponse, SyncVersion, VersionEvent } from '../../../../contract/sync-protocol';
+import type {
+  PulledRecord,
+  PullResponse,
+  SyncVersion,
+  VersionEvent,
+} from '../../../../contract/sync-protocol';
+import { advanceBaseVersion } from './baseVersion';
 import { throwIfAborted } from './errors';
 import { storePulledRecords } from './storePulledRecords';
 import type { SyncContext } from './types';
@@ -34,7 +40,7 @@ export async function pullChanges(
   onProgress: (fraction: number) => void,
   event?: VersionEvent,
 ): Promise<void> {
-  const { database, queue, transport, signal } = context;
+  const { queue, transport, signal } = context;
 
   async function fetchPage(since: SyncVersion, skipCount = false): Promise<Page> {
     const databaseGeneration = queue.state.databaseGeneration ?? undefined;
@@ -74,8 +80,5 @@ export async function pullChanges(
     if (failureCode === 'record_purged') queue.storeOp(op);
   }
 
-  // A pending op or unsaved input can hide a pulled value, which a delete must not count as seen.
-  if (queue.state.baseVersion === queue.state.lastPulledAt) return;
-  database.flushInput();
-  if (queue.listOps().length === 0) queue.updateState({ baseVersion: queue.state.lastPulledAt });
+  advanceBaseVersion(context);
 }

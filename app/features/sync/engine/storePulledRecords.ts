@@ -11,6 +11,7 @@ import { throwIfAborted } from './errors';
 import { updateTransfers } from './fileTransfers';
 import {
   appendRecord,
+  collectIdsWithAncestors,
   createRecordLists,
   findLocalRecord,
   isForeignRecord,
@@ -44,17 +45,6 @@ function queueUntrackedRecord(context: SyncContext, target: OpTarget, hasEdits: 
   if (hasEdits && unqueuedTabIds.includes(tabId) && !queuedNoteIds.includes(target.noteId ?? '')) {
     queue.enqueue({ ...target, op: 'upsert', scope: 'record' });
   }
-}
-
-/** Returns the ids of the records that have unsent text, and of their ancestors. */
-function listIdsWithUnsentText({ database, queue }: SyncContext): Set<string | null | undefined> {
-  const { notes } = database.getState();
-  return new Set(
-    queue
-      .listOps()
-      .filter(carriesContent)
-      .flatMap(({ entityId, noteId }) => [entityId, noteId, notes.get(noteId ?? '')?.tabId]),
-  );
 }
 
 /** Combines a pulled record with the per-device fields and the fields that have a queued op. */
@@ -92,7 +82,7 @@ function commitRecords(context: SyncContext, targets: PulledTarget[]): Promise<v
   const state = database.getState();
   const written = createRecordLists();
   const purged = createRecordLists();
-  let idsWithUnsentText: ReturnType<typeof listIdsWithUnsentText> | undefined;
+  let idsWithUnsentText: Set<string> | undefined;
   const attachments: Attachment[] = [];
   let hasTabArrived = false;
 
@@ -110,8 +100,12 @@ function commitRecords(context: SyncContext, targets: PulledTarget[]): Promise<v
     }
     // The server will restore the record for that text, so it stays on screen meanwhile.
     if (local && isLive(local) && !isLive(record)) {
-      idsWithUnsentText ??= listIdsWithUnsentText(context);
-      if (idsWithUnsentText.has(entityId)) {
+      idsWithUnsentText ??= collectIdsWithAncestors(state, queue.listOps().filter(carriesContent));
+      // Queueing a rejected restore again would repeat the rejection and this pull without end.
+      const upsert = queue.getOp('upsert', entityId);
+      const isRestoreRejected =
+        upsert?.failureCode && upsert.changedFields?.deletedAt !== undefined;
+      if (idsWithUnsentText.has(entityId) && !isRestoreRejected) {
         const changedFields = { deletedAt: record.updatedAt };
         queue.enqueue({ ...target, op: 'upsert', scope: 'fields', changedFields });
       }

@@ -90,6 +90,7 @@ export function queueEverything(context: SyncContext): Promise<void> {
   const ownedTabs = state.tabs.filter(({ ownerId }) => ownerId === userId);
   for (const op of queue.listOps()) queue.removeOp(op.op, op.entityId);
   queue.setBatch(null);
+  queue.partialBase = null;
   for (const tab of ownedTabs) {
     queue.enqueue({ ...getOpTarget('tab', tab), op: 'upsert', scope: 'record' });
   }

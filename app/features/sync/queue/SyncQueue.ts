@@ -57,6 +57,11 @@ export class SyncQueue {
   batch: readonly FrozenOp[] | null = null;
   /** By attachment id. */
   transfers: Readonly<Record<string, Transfer>> = {};
+  /**
+   * A later base than `state.baseVersion` for the records that no queued op affected, so that a
+   * failed op does not prevent deleting others. It is not stored.
+   */
+  partialBase: { version: SyncVersion; excludedIds: ReadonlySet<string> } | null = null;
   /** Increases whenever an op is queued. */
   revision = 0;
   private readonly name: string;
@@ -114,6 +119,8 @@ export class SyncQueue {
       queuedAt: this.database.getCurrentTime(),
       ...fields,
     };
+    // A moved note can bring an excluded record into another tab.
+    if (op.op === 'upsert' && op.entity === 'note') this.partialBase = null;
     const upsert = this.getOp('upsert', op.entityId);
     if (op.changedFields?.deletedAt !== undefined) {
       this.removeOp('delete', op.entityId);

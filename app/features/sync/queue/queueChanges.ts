@@ -10,7 +10,10 @@ import { getOpTarget, type OpTarget } from './pendingOps';
 import type { SyncQueue } from './SyncQueue';
 
 export function queueDelete(queue: SyncQueue, target: OpTarget): void {
-  queue.enqueue({ ...target, op: 'delete', baseVersion: queue.state.baseVersion });
+  const { state, partialBase } = queue;
+  const hasPartialBase = partialBase && !partialBase.excludedIds.has(target.entityId);
+  const baseVersion = Math.max(state.baseVersion, hasPartialBase ? partialBase.version : 0);
+  queue.enqueue({ ...target, op: 'delete', baseVersion });
 }
 
 /** Queues a local change of a record that the account of `queue` owns. */

@@ -23,8 +23,7 @@ export function connectEventSocket(runtime: AppRuntime, handlers: EventHandlers)
       if (isClosed) return resolve();
       socket = new WebSocket(url);
       socket.onopen = () => socket?.send(JSON.stringify({ accessToken }));
-      socket.onmessage = ({ data }) =>
-        handlers.onVersion(JSON.parse(data) as VersionEvent);
+      socket.onmessage = ({ data }) => handlers.onVersion(JSON.parse(data) as VersionEvent);
       socket.onclose = ({ code }) => {
         const errorCode = ERROR_BY_CLOSE_CODE[code];
         if (!errorCode) return resolve();

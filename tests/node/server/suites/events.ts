@@ -24,7 +24,10 @@ export function describeEvents(stack) {
     await device.pushOps([...ops, ...createNoteOps('x'.repeat(8000))]);
     const since = (await device.pullRecords()).at(-1).syncVersion;
     const edit = createEditOp(ops[2], { body: 'a\0 \ud800' });
-    const renames = [createEditOp(ops[0], { name: 'Tab' }), createEditOp(edit, { heading: 'Goal' })];
+    const renames = [
+      createEditOp(ops[0], { name: 'Tab' }),
+      createEditOp(edit, { heading: 'Goal' }),
+    ];
     await device.pushOps([edit, ...renames]);
     await waitUntil(() => events.changes.length > 0);
     expect(events.changes).toEqual([{ since, records: await device.pullRecords(since) }]);

@@ -10,6 +10,7 @@ import {
 } from '../../../../dev/server/test-ops';
 import {
   downloadFile,
+  getFileBytes,
   getStorage,
   hashContent,
   pushAttachment,
@@ -48,7 +49,7 @@ export function describeFiles(stack) {
       'payload_too_large',
     );
     expectError(await downloadFile(device, id), 'not_found');
-    expect((await getStorage(device)).usedBytes).toBe(0);
+    expect(await getFileBytes(device)).toBe(0);
   });
 
   test('an upload can be repeated, but cannot replace the content', async () => {
@@ -67,7 +68,8 @@ export function describeFiles(stack) {
       files.map(({ id, content }) => device.uploadFile(id, content)),
     );
     expect(responses.map(({ body }) => body.code).sort()).toEqual(['quota_exceeded', undefined]);
-    expect(await getStorage(device)).toEqual({ usedBytes: 700_000, quotaBytes: 1024 * 1024 });
+    expect(await getFileBytes(device)).toBe(700_000);
+    expect((await getStorage(device)).quotaBytes).toBe(1024 * 1024);
 
     const [stored, refused] = responses[0].status === 204 ? files : files.reverse();
     await device.pushOps([createDeleteOp(stored.op), createPurgeOp(stored.op)]);
@@ -94,7 +96,7 @@ export function describeFiles(stack) {
     const { device } = await stack.createAccount();
     const file = await pushAttachment(device, 700_000);
     (await startUpload(device, file)).abort();
-    await waitUntil(async () => (await getStorage(device)).usedBytes === 0);
+    await waitUntil(async () => (await getFileBytes(device)) === 0);
     expectError(await downloadFile(device, file.id), 'not_found');
   });
 
@@ -104,7 +106,7 @@ export function describeFiles(stack) {
     const upload = await startUpload(device, file);
     await device.pushOps([createDeleteOp(file.op), createPurgeOp(file.op)]);
     expect(await upload.finish()).toBe(404);
-    expect((await getStorage(device)).usedBytes).toBe(0);
+    expect(await getFileBytes(device)).toBe(0);
   });
 
   test("an account cannot read or overwrite another's file", async () => {

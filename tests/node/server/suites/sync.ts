@@ -7,6 +7,7 @@ import {
   createPurgeOp,
 } from '../../../../dev/server/test-ops';
 import { finishRestore } from '../../../../server/maintenance/restore';
+import { getFileBytes, pushAttachment } from '../file-support';
 import { expectError } from '../support';
 
 const getStatuses = ({ body }) => body.results.map(({ status, code }) => code ?? status);
@@ -81,7 +82,7 @@ export function describeSync(stack) {
   });
 
   test('a pull is paged by count and by bytes', async () => {
-    const { device } = await stack.createAccount();
+    const { device } = await stack.createAccount('subscription');
     const [tab, note] = createNoteOps();
     const createSections = (length, body) =>
       Array.from({ length }, () => createInsertOp('section', { noteId: note.entityId, body }));
@@ -157,7 +158,49 @@ export function describeSync(stack) {
     expect((await device.pullRecords(cursor)).map(({ id, record }) => [id, record]).sort()).toEqual(
       [...ops, attachment].map(({ entityId }) => [entityId, null]).sort(),
     );
-    expect(await stack.repository.files.sumBytes(userId)).toBe(0);
+    expect(await getFileBytes(device)).toBe(0);
+  });
+
+  test('text and files share the quota; a full account can still shorten, rename and delete', async () => {
+    const { device } = await stack.createAccount();
+    const [file, refusedFile] = [
+      await pushAttachment(device, 800_000),
+      await pushAttachment(device, 1),
+    ];
+    await device.uploadFile(file.id, file.content);
+    const [tab, note, section] = createNoteOps('text');
+    await device.pushOps([tab, note, section, ...createNoteOps('語'.repeat(MAX_BODY_LENGTH))]);
+    expectError(await device.uploadFile(refusedFile.id, refusedFile.content), 'quota_exceeded');
+
+    const growingOps = [
+      ...createNoteOps(),
+      createEditOp(section, { body: '語語' }),
+      { ...createEditOp(section, { body: 'x' }), baseBodyHash: null },
+    ];
+    expect(getStatuses(await device.pushOps(growingOps))).toEqual(Array(5).fill('quota_exceeded'));
+    expect(getBodies(await device.pullRecords())).toContain('text');
+    const response = await device.pushOps([
+      createEditOp(section, { body: 'cut', heading: 'A longer heading' }),
+      createEditOp(note, { title: 'A longer title' }),
+      createDeleteOp(file.op),
+      createPurgeOp(file.op),
+    ]);
+    expect(getStatuses(response)).toEqual(Array(4).fill('applied'));
+    expect(getStatuses(await device.pushOps(growingOps))).not.toContain('quota_exceeded');
+    await device.pushOps(growingOps, device.batchSequence);
+    expect(await getFileBytes(device)).toBe(0);
+  });
+
+  test('concurrent pushes exceed the quota by at most one batch', async () => {
+    const { device } = await stack.createAccount();
+    const responses = await Promise.all(
+      Array.from({ length: 8 }, () =>
+        Object.assign(stack.createDevice(), { session: device.session }).pushOps(
+          createNoteOps('語'.repeat(MAX_BODY_LENGTH)),
+        ),
+      ),
+    );
+    expect(responses.filter((response) => getStatuses(response)[2] === 'applied')).toHaveLength(4);
   });
 
   test('a restore revokes sessions, changes the generation and repeats deletions', async () => {

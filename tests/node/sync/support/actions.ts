@@ -141,6 +141,10 @@ export const ACTIONS: Record<string, [number, Action]> = {
       engine?.syncNow();
     },
   ],
+  toggleStorageFull: [
+    2,
+    ({ world: { account } }) => (account.quotaBytes = account.quotaBytes === 0 ? Infinity : 0),
+  ],
   syncNow: [4, ({ engine }) => engine?.syncNow()],
   retryFailed: [2, ({ engine }) => engine?.retryFailed()],
   toggleForeground: [1, ({ engine, world }) => engine?.setForeground(world.random.getBoolean(0.6))],

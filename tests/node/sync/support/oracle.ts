@@ -37,7 +37,8 @@ export function createOracle(world: World) {
   return {
     /** Returns a new body that a user typed over `replacedBody`. */
     createBody(replacedBody?: string) {
-      const body = `body ${parentByBody.size}`;
+      // Lengths vary, because a full account accepts only a body that does not grow.
+      const body = `body ${parentByBody.size}${'.'.repeat(parentByBody.size % 4)}`;
       parentByBody.set(body, replacedBody);
       if (replacedBody) discardedBodies.add(replacedBody);
       return body;

@@ -53,14 +53,17 @@ export function createAccount(getCurrentTime: () => number, createId: () => stri
   const account = {
     userId,
     pageSize: 1000,
+    quotaBytes: Infinity,
     subscribe: repository.events.subscribe,
     onWrite: (_writes: StoredRecord[]) => {},
     getData: () => data,
     runPurgeJob: () => purgeDeletedRecords(repository, getCurrentTime()),
     push: (request: PushRequest) =>
-      pushBatch(repository, { ...context, now: getCurrentTime() }, request).catch(
-        rethrowWithStatus,
-      ),
+      pushBatch(
+        repository,
+        { ...context, quotaBytes: account.quotaBytes, now: getCurrentTime() },
+        request,
+      ).catch(rethrowWithStatus),
     pull: (query: PullQuery): Promise<any> =>
       pullPage(repository, { ...context }, query, {
         maxCount: account.pageSize,

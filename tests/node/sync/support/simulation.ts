@@ -69,6 +69,7 @@ export async function runSimulation(seed: number, onStep?: (step: string, world:
     if (!device.engine) device.signIn();
   }
   await world.syncDevices();
+  account.quotaBytes = Infinity;
   for (const { engine, status } of devices) {
     if (listFailures(status.getState()).length > 0) engine!.retryFailed();
   }
