@@ -35,16 +35,16 @@ export interface ApiRequest {
   signal?: AbortSignal;
 }
 
-async function parseResponse<T>(response: Response): Promise<T> {
-  if (response.ok) return response.status === NO_CONTENT ? (undefined as T) : response.json();
-  // The error page of a proxy is not JSON.
-  const body: Partial<ErrorResponse> | null = await response.json().catch(() => null);
-  throw new ApiError(
-    response.status,
-    body?.code ?? 'unreachable',
-    body?.message ?? `The response has status ${response.status}`,
-    body?.retryAfterSeconds,
-  );
+/** A body that is not an `ErrorResponse`, such as a proxy's page, gets the code `unreachable`. */
+export function parseErrorResponse(status: number, body: string): ApiError {
+  const fallback = new ApiError(status, 'unreachable', `The response has status ${status}`);
+  try {
+    const { code, message, retryAfterSeconds } = JSON.parse(body) as Partial<ErrorResponse>;
+    if (typeof code !== 'string') return fallback;
+    return new ApiError(status, code, message ?? fallback.message, retryAfterSeconds);
+  } catch {
+    return fallback;
+  }
 }
 
 /** Resolves with the JSON body of a 2xx response. Every failure is an `ApiError`. */
@@ -72,7 +72,8 @@ export async function sendRequest<T = void>(
       credentials: 'include',
       signal: controller.signal,
     });
-    return await parseResponse<T>(response);
+    if (!response.ok) throw parseErrorResponse(response.status, await response.text());
+    return response.status === NO_CONTENT ? (undefined as T) : await response.json();
   } catch (error) {
     if (error instanceof ApiError) throw error;
     throw new ApiError(0, 'unreachable', `${method} ${path} failed: ${String(error)}`);

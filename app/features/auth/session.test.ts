@@ -30,7 +30,8 @@ async function createSignedInApp() {
   };
   globalThis.fetch = jest.fn(async (path, options) => {
     const [status, body] = await routes[path](options);
-    return { status, ok: status < 300, json: async () => body ?? JSON.parse('<html>') };
+    const text = JSON.stringify(body) ?? '<html>';
+    return { status, ok: status < 300, text: async () => text, json: async () => JSON.parse(text) };
   });
   const runtime = {
     services: { apiBaseUrl: '', storageName: 'test', getCurrentTime: () => NOW },

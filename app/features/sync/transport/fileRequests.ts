@@ -1,12 +1,11 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-import type { ErrorResponse } from '../../../../contract/api';
 import type { Attachment } from '../../../../contract/records';
 import { FILE_HASH_HEADER } from '../../../../contract/sync-protocol';
 import { BINARY_MIME_TYPE } from '../../../platform/files/types';
 import { uploadFile, type UploadOptions } from '../../../platform/uploadFile';
 import type { AppRuntime } from '../../../runtime/runtime';
-import { ApiError } from '../../api/apiClient';
+import { ApiError, parseErrorResponse } from '../../api/apiClient';
 import { getAttachmentFiles } from '../../attachments/attachmentFiles';
 import { withAccessToken } from '../../auth/session';
 import type { TransferOptions } from '../engine/types';
@@ -15,15 +14,6 @@ const STALL_TIMEOUT_MS = 60_000;
 
 async function hashFile(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
   return bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));
-}
-
-function parseErrorResponse(status: number, body: string): ApiError {
-  try {
-    const { code, message } = JSON.parse(body) as ErrorResponse;
-    return new ApiError(status, code, message);
-  } catch {
-    return new ApiError(status, 'unreachable', `The response has status ${status}`);
-  }
 }
 
 /** Authenticates `sendRequest`, and aborts it when no byte has moved for `STALL_TIMEOUT_MS`. */
