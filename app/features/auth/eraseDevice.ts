@@ -11,7 +11,7 @@ import { relaunchApp } from '../../platform/relaunchApp';
 import { writeSecret } from '../../platform/secrets';
 import type { AppRuntime } from '../../runtime/runtime';
 import { deleteAllAttachmentFiles } from '../attachments/attachmentFiles';
-import { signOut } from './session';
+import { revokeEndedSession, signOut } from './session';
 import { getSessionStore } from './sessionStore';
 
 /** After a sign-out, none of these holds an address or text that the user wrote. */
@@ -65,6 +65,7 @@ export async function replaceStoredData(
 /** Removes notes, attachments, unsent changes and tokens. `customerSecret` and the plan stay. */
 export async function eraseDevice(runtime: AppRuntime): Promise<void> {
   signOut(runtime, 'requested');
+  await revokeEndedSession(runtime);
   for (const name of ['refreshToken', 'deviceId', 'emailVerifier'] as const) {
     await writeSecret(runtime.services.storageName, name, null);
   }

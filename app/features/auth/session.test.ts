@@ -9,6 +9,7 @@ import { getSessionStore } from './sessionStore';
 const NOW = 1_000_000;
 const DATA_REQUEST = { method: 'GET', path: '/data' } as const;
 const UNAUTHORIZED = [401, { code: 'unauthorized' }];
+const FIRST_REVOCATION = JSON.stringify({ refreshToken: 'refresh-ada-1' });
 
 function buildSession(userId, generation) {
   return {
@@ -152,9 +153,22 @@ test('an offline sign-out is immediate, keeps Pro Local and reaches the server l
   expect(getCurrentEntitlement(runtime).plan).toBe('proLocal');
   await revokeEndedSession(runtime);
   expect(getSession()).toMatchObject({ user: null, isRevocationPending: true });
-  routes['/auth/signout'] = () => [204];
+  routes['/auth/signout'] = jest.fn(() => [204]);
   await revokeEndedSession(runtime);
+  expect(routes['/auth/signout'].mock.calls).toMatchObject([[{ body: FIRST_REVOCATION }]]);
   expect(getSession().isRevocationPending).toBe(false);
+  expect(await getItemAsync('test.refreshToken')).toBeNull();
+});
+
+test('a sign-in first revokes the session of an offline sign-out', async () => {
+  const { runtime, routes, signIn } = await createSignedInApp();
+  routes['/auth/signout'] = failConnection;
+  signOut(runtime, 'requested');
+  await expect(signIn('bea')).rejects.toMatchObject({ code: 'unreachable' });
+  routes['/auth/signout'] = jest.fn(() => [204]);
+  await signIn('bea');
+  expect(routes['/auth/signout'].mock.calls).toMatchObject([[{ body: FIRST_REVOCATION }]]);
+  expect(await getItemAsync('test.refreshToken')).toBe('refresh-bea-1');
 });
 
 test('a request without a response fails after 10 s', async () => {

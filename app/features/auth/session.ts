@@ -43,9 +43,21 @@ async function buildRefreshRequest({ services }: AppRuntime): Promise<RefreshReq
   return { refreshToken: (await readSecret(services.storageName, 'refreshToken')) ?? undefined };
 }
 
+/** The refresh token is kept until the server confirms, since nothing else names the session. */
+async function sendPendingRevocation(runtime: AppRuntime): Promise<void> {
+  const store = getSessionStore(runtime);
+  if (!store.getState().isRevocationPending) return;
+  const body = await buildRefreshRequest(runtime);
+  await sendRequest(runtime, { method: 'POST', path: '/auth/signout', body });
+  await writeSecret(runtime.services.storageName, 'refreshToken', null);
+  store.setState({ isRevocationPending: false });
+}
+
 /** Sends a sign-in request and stores the session that it returns. */
 export function startSession(runtime: AppRuntime, request: ApiRequest): Promise<void> {
   return enqueueTokenExchange(runtime, async () => {
+    // The new refresh token replaces the one that a pending revocation needs.
+    await sendPendingRevocation(runtime);
     const { user, accessToken, refreshToken, entitlement } = await sendRequest<SessionResponse>(
       runtime,
       request,
@@ -59,14 +71,7 @@ export function startSession(runtime: AppRuntime, request: ApiRequest): Promise<
 
 /** Reports a sign-out to the server, unless it has been confirmed already. Never rejects. */
 export function revokeEndedSession(runtime: AppRuntime): Promise<void> {
-  const store = getSessionStore(runtime);
-  return enqueueTokenExchange(runtime, async () => {
-    if (!store.getState().isRevocationPending) return;
-    const body = await buildRefreshRequest(runtime);
-    await writeSecret(runtime.services.storageName, 'refreshToken', null);
-    await sendRequest(runtime, { method: 'POST', path: '/auth/signout', body });
-    store.setState({ isRevocationPending: false });
-  }).catch(() => undefined);
+  return enqueueTokenExchange(runtime, () => sendPendingRevocation(runtime)).catch(() => undefined);
 }
 
 /** Takes effect at once, also offline. Notes and unsent changes stay on the device. */
