@@ -151,7 +151,11 @@ export const deletionGrantResponseSchema = z.object({
 export type DeletionGrantResponse = z.infer<typeof deletionGrantResponseSchema>;
 
 /** `POST /billing/trial` → `TrialResponse`. Errors: `trial_used`, `rate_limited`. */
-export const trialRequestSchema = z.object({ customerSecret: secretSchema });
+export const trialRequestSchema = z.object({
+  customerSecret: secretSchema,
+  /** Shortens the trial, to continue one that began under a lost `customerSecret`. */
+  endsAt: timestampSchema.optional(),
+});
 
 export const trialResponseSchema = z.object({ entitlement: entitlementSchema });
 

@@ -28,7 +28,7 @@ export const billingRoutes: ServerPlugin = async (server, context) => {
       await rateLimiter.consume('trialsPerIp', ip);
       const customerId = hashText(body.customerSecret);
       const now = clock.now();
-      await startTrial(repository, customerId, now);
+      await startTrial(repository, customerId, now, body.endsAt);
       const purchases = await repository.purchases.listByCustomer(customerId);
       return { entitlement: computeEntitlement(purchases, now) };
     },

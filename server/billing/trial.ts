@@ -7,6 +7,7 @@ export async function startTrial(
   repository: Repository,
   customerId: string,
   now: Timestamp,
+  latestEndsAt: Timestamp = Infinity,
 ): Promise<void> {
   const id = `trial:${customerId}`;
   await repository.runTransaction(async ({ purchases }) => {
@@ -14,7 +15,7 @@ export async function startTrial(
       id,
       product: 'trial',
       userId: null,
-      endsAt: now + TRIAL_DURATION_MS,
+      endsAt: Math.min(now + TRIAL_DURATION_MS, latestEndsAt),
       hasEnded: false,
       stateChangedAt: now,
     });

@@ -5,6 +5,7 @@ import {
   type Entitlement,
   type Purchases,
 } from '../../../contract/entitlement';
+import type { Timestamp } from '../../../contract/records';
 import type { AppRuntime } from '../../runtime/runtime';
 import { hasErrorCode, sendRequest } from '../api/apiClient';
 import { getRandomSecret, getSecretDigest } from '../auth/randomSecrets';
@@ -62,8 +63,11 @@ export function createServerBilling(runtime: AppRuntime): Billing {
     return (latestStore = { ...products, customerId });
   }
 
-  async function sendCustomerRequest(path: string): Promise<Entitlement> {
-    const body = { customerSecret: await getRandomSecret(runtime, 'customerSecret') };
+  async function sendCustomerRequest(
+    path: string,
+    fields: { endsAt?: Timestamp } = {},
+  ): Promise<Entitlement> {
+    const body = { ...fields, customerSecret: await getRandomSecret(runtime, 'customerSecret') };
     const response = await sendRequest<ServerAnswer>(runtime, { method: 'POST', path, body });
     latestAnswer = response.entitlement?.purchases;
     const now = getCurrentTime();
@@ -73,7 +77,13 @@ export function createServerBilling(runtime: AppRuntime): Billing {
     );
   }
 
-  const getEntitlement = (): Promise<Entitlement> => sendCustomerRequest('/billing/entitlement');
+  async function getEntitlement(): Promise<Entitlement> {
+    const entitlement = await sendCustomerRequest('/billing/entitlement');
+    const { state, trialEndsAt: endsAt } = entitlement;
+    if (state !== 'trial' || endsAt === null || latestAnswer?.trialEndsAt) return entitlement;
+    // A backup restored the cached trial without `customerSecret`; the new customer gets the rest.
+    return sendCustomerRequest('/billing/trial', { endsAt }).catch(() => entitlement);
+  }
 
   /** Opens the page for `product`, or the restore page, and waits for the store to report. */
   async function visitStore(

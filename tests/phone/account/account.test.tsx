@@ -1,6 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import {
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+} from 'expo-secure-store';
 import { AppState, Linking } from 'react-native';
 import { sendRequest } from '../../../app/features/api/apiClient';
 import { getAttachmentFiles } from '../../../app/features/attachments/attachmentFiles';
@@ -40,16 +45,24 @@ function emitEvent(source, type, event) {
   return act(async () => listeners.forEach(([, listener]) => listener(event)));
 }
 
-async function startTrialAndRequestEmail(email) {
+async function startTrial() {
   await pressButton('Account');
   await pressButton('See plans');
   await pressButton('Start 14-day free trial');
   await screen.findByText('Trial');
+}
+
+async function requestEmail(email) {
   await pressButton('Sign in');
   await fillField('Email', email);
   await pressButton('Email me a link');
   await screen.findByLabelText('Code');
   return api.inbox.readLatestEmail(email);
+}
+
+async function startTrialAndRequestEmail(email) {
+  await startTrial();
+  return requestEmail(email);
 }
 
 test('acceptance 2: "+" on the Free plan opens the Paywall and creates no tab', async () => {
@@ -125,6 +138,20 @@ test('regression 19: after a lost refresh response, five requests share one more
   });
   expect(api.fetch.mock.calls.filter(([url]) => url.endsWith('/auth/refresh'))).toHaveLength(2);
   expect(screen.getByText(`Signed in as ${email}`)).toBeOnTheScreen();
+});
+
+test('a phone restored without customerSecret signs in on the rest of its trial', async () => {
+  const firstRun = await renderApp({ apiBaseUrl: api.url });
+  await startTrial();
+  const { trialEndsAt } = getCurrentEntitlement(firstRun.runtime);
+  await firstRun.closeApp();
+  await deleteItemAsync('test.customerSecret');
+
+  const { runtime } = await renderApp({ storage: firstRun.storage, apiBaseUrl: api.url });
+  await pressButton('Account');
+  await fillField('Code', (await requestEmail('restored@example.com')).code);
+  await screen.findByText('Signed in as restored@example.com');
+  expect(getCurrentEntitlement(runtime)).toMatchObject({ state: 'trial', trialEndsAt });
 });
 
 test('a link launches the app and signs in; "Erase this phone" then keeps only the plan', async () => {

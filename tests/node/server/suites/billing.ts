@@ -39,6 +39,20 @@ export function describeBilling(stack) {
     ...fields,
   });
 
+  test.each([
+    [3, 3],
+    [400, 14],
+  ])(
+    'a trial that is requested to end in %d days lasts %d',
+    async (requestedDays, expectedDays) => {
+      const { checkedAt: now } = await getEntitlement((await stack.createAccount()).device);
+      const device = stack.createDevice();
+      const body = { customerSecret: device.customerSecret, endsAt: now + requestedDays * DAY_MS };
+      await device.sendRequest('POST', '/billing/trial', body);
+      expect(((await getEntitlement(device)).trialEndsAt - now) / DAY_MS).toBeCloseTo(expectedDays);
+    },
+  );
+
   test('a customer gets one trial of 14 days, also under concurrent requests', async () => {
     const device = stack.createDevice();
     expect(await getEntitlement(device)).toBeNull();
