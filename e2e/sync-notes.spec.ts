@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { createInsertOp } from '../dev/server/test-ops';
 import { getText, openAccount } from './support/account';
 import {
   expectNoAxeViolations,
@@ -11,6 +12,7 @@ import {
   getToast,
 } from './support/app';
 import { expectBodies, getBodies, readSelection, selectRange } from './support/editor';
+import { getScanFixturePath } from './support/files';
 import { expect } from './support/fixtures';
 import { expectSynced, readCloudBodies, test } from './support/sync';
 import { getCenter, startTouch } from './support/touch';
@@ -25,6 +27,13 @@ const seed = {
 
 async function openSeededNote(...pages: Page[]) {
   for (const page of pages) await getNoteRow(page, 'Checkout bug').click();
+}
+
+function hasStoredText(page: Page, text: string) {
+  return page
+    .context()
+    .storageState({ indexedDB: true })
+    .then((state) => JSON.stringify(state).includes(text));
 }
 
 test('acceptance 8: an edit on phone A shows on phone B within 10 s, and keeps its cursor', async ({
@@ -117,14 +126,10 @@ test('remote tab changes interrupt no drag, and a deleted active tab is explaine
   const touch = await startTouch(phone, start);
   await touch.holdStill();
   await touch.moveTo({ x: start.x + 30, y: start.y });
-  const renamePulled = phone.waitForResponse(
-    async (response) =>
-      response.url().includes('/sync/pull') && (await response.text()).includes('Essays'),
-  );
   await getTab(desktop, 'Thesis').dblclick();
   await getField(desktop, 'Tab name').fill('Essays');
   await desktop.keyboard.press('Enter');
-  await renamePulled;
+  await expect.poll(() => hasStoredText(phone, 'Essays')).toBe(true);
   await touch.moveTo({ x: end.x + 20, y: end.y });
   await touch.endTouch();
   for (const page of [phone, desktop]) {
@@ -199,4 +204,29 @@ test('a failed upload offers Retry, shows progress, and reaches the other device
   await getButton(desktop, 'Download').first().click();
   expect(buffer.equals(await readFile(await (await download).path()))).toBe(true);
   await expect(phone.getByRole('progressbar')).toBeHidden();
+});
+
+// tests/phone/account/photo-sync.test.tsx checks that a phone sends this for a HEIC photo.
+test("regression 9: a desktop shows the thumbnail and preview of a phone's converted photo", async ({
+  openWorkspace,
+  account: { device: phone },
+}) => {
+  const desktop = await openWorkspace({ seed, isDesktop: true });
+  await openSeededNote(desktop);
+  const content = await readFile(getScanFixturePath('phone-photo.jpg'));
+  const op = createInsertOp('attachment', {
+    noteId: (await phone.pullRecords()).find(({ entity }) => entity === 'note')!.id,
+    kind: 'photo',
+    fileName: 'IMG_1.jpg',
+    mimeType: 'image/jpeg',
+    sizeBytes: content.length,
+  });
+  await phone.pushOps([op]);
+  await phone.uploadFile(op.entityId, content);
+
+  const thumbnail = getButton(desktop, /^IMG_1\.jpg/);
+  await expect(thumbnail.locator('img')).toHaveJSProperty('naturalWidth', 1600);
+  await thumbnail.click();
+  const preview = getButton(desktop, 'Zoom in on IMG_1.jpg');
+  await expect(preview.locator('img')).toHaveJSProperty('naturalWidth', 1600);
 });
