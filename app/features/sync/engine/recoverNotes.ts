@@ -2,11 +2,20 @@ import { allocatePositions } from '../../../../contract/positions';
 import type { Note, Tab } from '../../../../contract/records';
 import { RECOVERED_TAB_NAME } from '../../../../contract/sync-protocol';
 import { buildTab } from '../../../data/recordFactories';
-import { selectStripTabs } from '../../../data/selectors';
+import { isLive, selectStripTabs, selectTab } from '../../../data/selectors';
 import { carriesContent, type OpTarget } from '../queue/pendingOps';
 import { copyNotes } from './copyNotes';
-import { createRecordLists, isForeignRecord } from './localRecords';
+import { createRecordLists, findLocalRecord, isForeignRecord } from './localRecords';
 import type { SyncContext } from './types';
+
+/** Whether this device's user has chosen "Delete forever" for `target` or an ancestor. */
+function isBeingPurged({ database, queues }: SyncContext, target: OpTarget): boolean {
+  const state = database.getState();
+  const note = state.notes.get(target.noteId ?? '');
+  return [findLocalRecord(state, target), note, note && selectTab(state, note.tabId)].some(
+    (record) => record && !isLive(record) && queues.purgingIds.getState().has(record.id),
+  );
+}
 
 function listUnsentTargets(context: SyncContext, tombstones: OpTarget[]): OpTarget[] {
   const { database, queue } = context;
@@ -17,7 +26,7 @@ function listUnsentTargets(context: SyncContext, tombstones: OpTarget[]): OpTarg
     .listOps()
     .filter((op) => carriesContent(op) && (purgedIds.has(op.entityId) || purgedIds.has(op.noteId)))
     .filter((op) => ![op.entityId, op.noteId].some((id) => id && queue.getOp('delete', id)))
-    .filter((op) => !isForeignRecord(context, op));
+    .filter((op) => !isForeignRecord(context, op) && !isBeingPurged(context, op));
 }
 
 export function buildRecoveredTab({ database, userId }: SyncContext, id: string): Tab {

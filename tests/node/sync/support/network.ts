@@ -18,6 +18,8 @@ export function createNetwork({ scheduler, random }: World, files: Map<string, s
     /** The probability of each of: a lost request, a lost response, a late duplicate, a 5xx. */
     faultRate: 0,
     getLatencyMs: () => 10,
+    /** Sends versions without their records, as the server does for a large change. */
+    shouldOmitChanges: false,
     /** Makes the server see an invalid op. */
     shouldCorruptOp: (_op: PushOp) => false,
     /** Both can throw, or delay the message by returning a promise. */
@@ -78,7 +80,8 @@ export function createNetwork({ scheduler, random }: World, files: Map<string, s
         function sendVersion({ changes }: Partial<VersionEvent> = {}) {
           cancelHeartbeat();
           cancelHeartbeat = scheduler.startTimer(sendVersion, EVENTS_HEARTBEAT_MS);
-          const event = { version: account.getData().latestVersion, changes };
+          const version = account.getData().latestVersion;
+          const event = network.shouldOmitChanges ? { version } : { version, changes };
           sendRequest('events', async () => event).then(onVersion, onClose);
         }
         const unsubscribe = account.subscribe(sendVersion);

@@ -39,6 +39,7 @@ export function failRoute(route: string, { status = 0, code = '', passCount = 0 
 
 /** Runs `action` once, while the response to the device's next pull is on its way. */
 export function actDuringPull({ network }: Device, action: () => void) {
+  network.shouldOmitChanges = true;
   network.beforeResponse = (route) => {
     if (route !== 'pull') return;
     network.beforeResponse = () => {};

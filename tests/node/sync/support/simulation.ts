@@ -33,6 +33,7 @@ export async function runSimulation(seed: number, onStep?: (step: string, world:
     Object.assign(device.network, {
       faultRate: random.pickItem([0, 0.05, 0.2]),
       getLatencyMs: () => random.pickItem([1, 10, 10, 100, 100, 1500]),
+      shouldOmitChanges: random.getBoolean(0.3),
       shouldCorruptOp: () => random.getBoolean(rejectionRate),
     });
     const tab = device.user.createTab(DEFAULT_TAB_NAME);
