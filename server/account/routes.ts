@@ -30,13 +30,13 @@ export const accountRoutes: ServerPlugin = async (server, context) => {
     '/account/summary',
     { schema: { response: { 200: accountResponseSchema } } },
     async (request) => {
-      const { user, entitlement } = await authenticateSession(context, getBearerToken(request));
+      const { user, entitlement, usedBytes } = await authenticateSession(
+        context,
+        getBearerToken(request),
+      );
       return {
         user: serializeUser(user),
-        storage: {
-          usedBytes: await repository.records.getUsedBytes(user.id),
-          quotaBytes: getQuotaBytes(configuration, entitlement),
-        },
+        storage: { usedBytes, quotaBytes: getQuotaBytes(configuration, entitlement) },
       };
     },
   );

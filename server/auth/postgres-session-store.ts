@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../database/schema';
+import { USED_BYTES } from '../sync/postgres-used-bytes';
 import type { SessionDetails, SessionStore } from './session-store';
 
 export function createPostgresSessionStore(database: Database): SessionStore {
@@ -13,18 +14,19 @@ export function createPostgresSessionStore(database: Database): SessionStore {
           'accessTokenExpiresAt', s.access_token_expires_at, 'expiresAt', s.expires_at
         ) as session,
         json_build_object(
-          'id', u.id, 'email', u.email, 'passwordHash', u.password_hash,
-          'trialId', u.trial_id, 'createdAt', u.created_at
+          'id', users.id, 'email', users.email, 'passwordHash', users.password_hash,
+          'trialId', users.trial_id, 'createdAt', users.created_at
         ) as user,
         (
           select coalesce(json_agg(
             json_build_object('product', product, 'endsAt', ends_at, 'hasEnded', has_ended)
           ), '[]')
-          from purchases where user_id = u.id
+          from purchases where user_id = users.id
         ) as purchases,
-        u.sync_version,
+        users.sync_version,
+        ${USED_BYTES} as used_bytes,
         (select generation from database_state) as database_generation
-      from sessions s join users u on u.id = s.user_id
+      from sessions s join users on users.id = s.user_id
       where ${condition}`.execute(database);
     return rows;
   }

@@ -24,6 +24,8 @@ export interface SessionDetails {
   purchases: PurchaseState[];
   /** The version of the account's most recently written record. */
   syncVersion: number;
+  /** The size of the account's records and files. */
+  usedBytes: number;
   databaseGeneration: string;
 }
 

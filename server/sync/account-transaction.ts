@@ -1,15 +1,13 @@
-import type { VersionEvent } from '../../contract/sync-protocol';
 import { ApiError } from '../api-error';
 import type { Repository, Stores } from '../repository';
+import { announceOutput } from './announce-output';
 import type { MergeOutput, RecordReader } from './merge';
 import type { AccountState, BatchRow } from './record-store';
-import { createVersionEvent } from './version-event';
 
 export interface AccountTransaction extends AccountState {
   stores: Stores;
   reader: RecordReader;
-  /** Returns false, and saves nothing, when the sequence of `batch` is already used. */
-  saveOutput(output: MergeOutput, batch?: BatchRow): Promise<boolean>;
+  saveOutput(output: MergeOutput, batch?: BatchRow): Promise<void>;
 }
 
 /**
@@ -21,7 +19,7 @@ export async function runAccountTransaction<T>(
   userId: string,
   operation: (transaction: AccountTransaction) => Promise<T>,
 ): Promise<T> {
-  let event: VersionEvent | undefined;
+  let savedOutput: MergeOutput | undefined;
   const result = await repository.runTransaction(async (stores) => {
     const { records, files } = stores;
     const account = await records.lockAccount(userId);
@@ -31,14 +29,15 @@ export async function runAccountTransaction<T>(
       stores,
       reader: records.createReader(userId),
       async saveOutput(output, batch) {
-        const { writes, purgedAttachmentIds } = output;
-        if (!(await records.write(userId, output, batch))) return false;
+        const { purgedAttachmentIds } = output;
+        if (!(await records.write(userId, output, batch))) {
+          throw new Error('output.previousVersion or batch.batchSequence is out of date');
+        }
         if (purgedAttachmentIds.length > 0) await files.delete(userId, purgedAttachmentIds);
-        if (writes.length > 0) event = createVersionEvent(account.latestVersion, output);
-        return true;
+        savedOutput = output;
       },
     });
   });
-  if (event) repository.events.publish({ type: 'recordsChanged', userId, ...event });
+  if (savedOutput) announceOutput(repository.events, userId, savedOutput);
   return result;
 }

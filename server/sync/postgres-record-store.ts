@@ -2,15 +2,13 @@ import { sql } from 'kysely';
 
 import type { Database } from '../database/schema';
 import { createPostgresRecordReader } from './postgres-record-reader';
+import { USED_BYTES } from './postgres-used-bytes';
 import {
   omitMergeState,
   type AccountState,
   type RecordPage,
   type RecordStore,
 } from './record-store';
-
-const USED_BYTES = sql<number>`
-  record_bytes + (select coalesce(sum(size_bytes), 0) from files where user_id = users.id)`;
 
 export function createPostgresRecordStore(database: Database): RecordStore {
   return {
@@ -32,7 +30,7 @@ export function createPostgresRecordStore(database: Database): RecordStore {
 
     createReader: (userId) => createPostgresRecordReader(database, userId),
 
-    async write(userId, { writes, latestVersion }, batch) {
+    async write(userId, { writes, previousVersion, latestVersion }, batch) {
       const ids = writes.map(({ id }) => id);
       const payloads = writes.map((stored) => JSON.stringify(omitMergeState(stored)));
       const payloadBytes = payloads.reduce((sum, payload) => sum + Buffer.byteLength(payload), 0);
@@ -41,12 +39,15 @@ export function createPostgresRecordStore(database: Database): RecordStore {
       );
       // JSON has no raw line feed, so joining on one avoids the escaping of an array literal.
       const { rows } = await sql`
-        with saved_batch as (
+        with locked_account as (
+          select id from users where id = ${userId} and sync_version = ${previousVersion}
+          for no key update
+        ), saved_batch as (
           insert into batches (user_id, device_id, batch_sequence, content_hash, results_json)
           select
-            ${userId}, ${batch?.deviceId}, ${batch?.batchSequence},
+            id, ${batch?.deviceId}, ${batch?.batchSequence},
             ${batch?.contentHash}, ${batch?.resultsJson}
-          where ${batch !== undefined}
+          from locked_account where ${batch !== undefined}
           on conflict (user_id, device_id) do update set
             batch_sequence = excluded.batch_sequence,
             content_hash = excluded.content_hash,
@@ -62,7 +63,7 @@ export function createPostgresRecordStore(database: Database): RecordStore {
               ), 0)
               from unnest(${ids}::uuid[]) as replaced_id
             )
-          where id = ${userId} and (${batch === undefined} or exists (table saved_batch))
+          where id = (table locked_account) and (${batch === undefined} or exists (table saved_batch))
           returning id
         ), saved_records as (
           insert into records (

@@ -46,7 +46,10 @@ export interface RecordStore {
   lockAccount(userId: string): Promise<AccountState | undefined>;
   getUsedBytes(userId: string): Promise<number>;
   createReader(userId: string): RecordReader;
-  /** Returns false and writes nothing when the device of `batch` has reached its `batchSequence`. */
+  /**
+   * Writes atomically under the account's row lock. Returns false and writes nothing when the
+   * account has left `output.previousVersion`, or the device of `batch` has used its sequence.
+   */
   write(userId: string, output: MergeOutput, batch?: BatchRow): Promise<boolean>;
   findBatch(userId: string, deviceId: string): Promise<BatchRow | undefined>;
   readPage(userId: string, since: SyncVersion, limits: PageLimits): Promise<RecordPage>;

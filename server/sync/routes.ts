@@ -8,7 +8,7 @@ import { getQuotaBytes } from '../account/quota';
 import { getPrincipal, requireSyncAccess } from '../auth/authentication';
 import type { ServerPlugin } from '../context';
 import { pullPage } from './pull';
-import { pushBatch } from './push';
+import { pushBatch, type PushContext } from './push';
 
 const PUSH_BODY_LIMIT_BYTES = MAX_BATCH_BYTES + 64 * 1024;
 /** The pages of a first sync are compressed; a single edit usually is not. */
@@ -23,13 +23,17 @@ export const syncRoutes: ServerPlugin = async (server, context) => {
     '/sync/push',
     { bodyLimit: PUSH_BODY_LIMIT_BYTES, schema: { body: pushRequestSchema } },
     async (request) => {
-      const { user, entitlement, databaseGeneration } = getPrincipal(request);
-      const quotaBytes = getQuotaBytes(configuration, entitlement);
-      return pushBatch(
-        repository,
-        { userId: user.id, databaseGeneration, quotaBytes, now: clock.now(), createId: randomUUID },
-        request.body,
-      );
+      const { user, entitlement, syncVersion, usedBytes, databaseGeneration } =
+        getPrincipal(request);
+      const pushContext: PushContext = {
+        userId: user.id,
+        account: { latestVersion: syncVersion, usedBytes },
+        databaseGeneration,
+        quotaBytes: getQuotaBytes(configuration, entitlement),
+        now: clock.now(),
+        createId: randomUUID,
+      };
+      return pushBatch(repository, pushContext, request.body);
     },
   );
 

@@ -2,6 +2,7 @@ import type { UserRow, UserStore } from '../../../server/account/user-store';
 import type { EmailLinkStore } from '../../../server/auth/email-link-store';
 import type { SessionDetails, SessionRow, SessionStore } from '../../../server/auth/session-store';
 import type { PurchaseRow, PurchaseStore } from '../../../server/billing/purchase-store';
+import { sumUsedBytes } from './content-stores';
 import type { OpenTable } from './tables';
 
 export function getDatabaseGeneration(openTable: OpenTable): string {
@@ -61,6 +62,7 @@ export function createMemorySessionStore(openTable: OpenTable): SessionStore {
       user: openTable('users').get(session.userId) as UserRow,
       purchases: openTable('purchases').filter(({ userId }) => userId === session.userId),
       syncVersion: openTable('syncVersions').get(session.userId) ?? 0,
+      usedBytes: sumUsedBytes(openTable, session.userId),
       databaseGeneration: getDatabaseGeneration(openTable),
     }));
   return {

@@ -1,10 +1,20 @@
 import type { FileRow, FileStore } from '../../../server/files/file-store';
 import type { RecordReader, StoredRecord } from '../../../server/sync/merge';
-import { omitMergeState, type RecordStore } from '../../../server/sync/record-store';
+import {
+  omitMergeState,
+  type AccountState,
+  type RecordStore,
+} from '../../../server/sync/record-store';
 import type { OpenTable } from './tables';
 
 function createKey(userId: string, id: string | null): string {
   return `${userId}/${id}`;
+}
+
+export function sumUsedBytes(openTable: OpenTable, userId: string): number {
+  return (['records', 'files'] as const)
+    .flatMap((name) => openTable(name).filter((row) => row.userId === userId))
+    .reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
 }
 
 export function createMemoryRecordStore(openTable: OpenTable): RecordStore {
@@ -40,21 +50,18 @@ export function createMemoryRecordStore(openTable: OpenTable): RecordStore {
     };
   }
 
-  function sumUsedBytes(userId: string): number {
-    const recordRows = records.filter((row) => row.userId === userId);
-    const fileRows = openTable('files').filter((row) => row.userId === userId);
-    return [...recordRows, ...fileRows].reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-  }
+  const getAccount = (userId: string): AccountState | undefined =>
+    openTable('users').get(userId) && {
+      latestVersion: syncVersions.get(userId) ?? 0,
+      usedBytes: sumUsedBytes(openTable, userId),
+    };
 
   return {
-    lockAccount: async (userId) =>
-      openTable('users').get(userId) && {
-        latestVersion: syncVersions.get(userId) ?? 0,
-        usedBytes: sumUsedBytes(userId),
-      },
-    getUsedBytes: async (userId) => sumUsedBytes(userId),
+    lockAccount: async (userId) => getAccount(userId),
+    getUsedBytes: async (userId) => sumUsedBytes(openTable, userId),
     createReader,
-    async write(userId, { writes, latestVersion }, batch) {
+    async write(userId, { writes, previousVersion, latestVersion }, batch) {
+      if (getAccount(userId)?.latestVersion !== previousVersion) return false;
       if (batch) {
         const key = createKey(userId, batch.deviceId);
         if ((batches.get(key)?.batchSequence ?? 0) >= batch.batchSequence) return false;

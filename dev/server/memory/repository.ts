@@ -35,8 +35,14 @@ export function createMemoryRepository(): MemoryRepository {
   /** Transactions run one at a time, which stands in for row locks. */
   let transactionQueue: Promise<unknown> = Promise.resolve();
 
-  return {
-    ...createStores(openTable),
+  const stores = createStores(openTable);
+  const repository: MemoryRepository = {
+    ...stores,
+    records: {
+      ...stores.records,
+      // A write takes the account's row lock even outside a transaction.
+      write: (...values) => repository.runTransaction(({ records }) => records.write(...values)),
+    },
     events: createLocalEventBus(),
     runTransaction(operation) {
       const undoLog: (() => void)[] = [];
@@ -60,4 +66,5 @@ export function createMemoryRepository(): MemoryRepository {
       };
     },
   };
+  return repository;
 }

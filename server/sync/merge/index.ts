@@ -61,7 +61,7 @@ async function loadRecords(
   return records;
 }
 
-/** Validates and merges `uncheckedOps` in order. The caller holds the account's row lock. */
+/** Validates and merges `uncheckedOps` in order. */
 export async function applyBatch(
   reader: RecordReader,
   uncheckedOps: unknown[],

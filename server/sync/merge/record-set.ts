@@ -20,6 +20,7 @@ interface WriteOptions {
 export class RecordSet {
   /** Never precedes an earlier merge of the account, even on a server with a slower clock. */
   readonly now: Timestamp;
+  private readonly previousVersion: SyncVersion;
   private latestVersion: SyncVersion;
   private readonly records = new Map<string, StoredRecord>();
   private readonly headersByParentId = new Map<string | null, Map<string, RecordHeader>>();
@@ -27,6 +28,7 @@ export class RecordSet {
 
   constructor({ now, latestVersion }: VersionClock) {
     this.now = Math.max(now, Math.floor(latestVersion / 1000));
+    this.previousVersion = latestVersion;
     this.latestVersion = latestVersion;
   }
 
@@ -99,6 +101,7 @@ export class RecordSet {
       purgedAttachmentIds: writes
         .filter(({ entity, record }) => entity === 'attachment' && !record)
         .map(({ id }) => id),
+      previousVersion: this.previousVersion,
       latestVersion: this.latestVersion,
     };
   }

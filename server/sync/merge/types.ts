@@ -23,7 +23,7 @@ export interface RecordReader {
 
 export interface VersionClock {
   now: Timestamp;
-  /** The account's newest version, read under its row lock. */
+  /** The account's newest version, read before any record. */
   latestVersion: SyncVersion;
 }
 
@@ -39,5 +39,7 @@ export interface MergeOutput {
   writes: StoredRecord[];
   /** The attachments whose files must be removed in the same transaction. */
   purgedAttachmentIds: string[];
+  /** The account's newest version before and after the writes. */
+  previousVersion: SyncVersion;
   latestVersion: SyncVersion;
 }

@@ -73,6 +73,22 @@ export function describeSync(stack) {
     expect(getBodies(await first.pullRecords()).sort()).toEqual(['first', 'second']);
   });
 
+  test('simultaneous edits of one section by six devices all survive', async () => {
+    const { device } = await stack.createAccount();
+    const ops = createNoteOps('base');
+    await device.pushOps(ops);
+    const bodies = ['a', 'b', 'c', 'd', 'e', 'f'];
+    await Promise.all(
+      bodies.map((body) =>
+        Object.assign(stack.createDevice(), { session: device.session }).pushOps([
+          createEditOp(ops[2], { body }),
+        ]),
+      ),
+    );
+    expect(getBodies(await device.pullRecords()).sort()).toEqual(bodies);
+    expect(await getFileBytes(device)).toBe(0);
+  });
+
   test('a used batchSequence with other content gets 409 and applies nothing', async () => {
     const { device } = await stack.createAccount();
     await device.pushOps([createInsertOp('tab')], 5);

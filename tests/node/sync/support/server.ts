@@ -53,17 +53,21 @@ export function createAccount(getCurrentTime: () => number, createId: () => stri
   const account = {
     userId,
     pageSize: 1000,
+    /** 0 makes the account's storage full. */
     quotaBytes: Infinity,
     subscribe: repository.events.subscribe,
     onWrite: (_writes: StoredRecord[]) => {},
     getData: () => data,
     runPurgeJob: () => purgeDeletedRecords(repository, getCurrentTime()),
-    push: (request: PushRequest) =>
-      pushBatch(
-        repository,
-        { ...context, quotaBytes: account.quotaBytes, now: getCurrentTime() },
-        request,
-      ).catch(rethrowWithStatus),
+    push(request: PushRequest) {
+      const pushContext = {
+        ...context,
+        account: { latestVersion: data.latestVersion, usedBytes: 0 },
+        quotaBytes: account.quotaBytes,
+        now: getCurrentTime(),
+      };
+      return pushBatch(repository, pushContext, request).catch(rethrowWithStatus);
+    },
     pull: (query: PullQuery): Promise<any> =>
       pullPage(repository, { ...context }, query, {
         maxCount: account.pageSize,

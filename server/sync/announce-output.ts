@@ -1,4 +1,5 @@
-import type { SyncVersion, VersionEvent } from '../../contract/sync-protocol';
+import type { VersionEvent } from '../../contract/sync-protocol';
+import type { EventBus } from '../event-bus';
 import type { MergeOutput } from './merge';
 import { omitMergeState } from './record-store';
 
@@ -8,14 +9,21 @@ const MAX_RECORD_BYTES = 7500;
 const MAX_RECORD_COUNT = MAX_RECORD_BYTES / 100;
 
 /** Includes the records of a small `output`, which saves each up-to-date device a pull. */
-export function createVersionEvent(
-  since: SyncVersion,
-  { writes, latestVersion: version }: MergeOutput,
-): VersionEvent {
+function createVersionEvent({
+  writes,
+  previousVersion: since,
+  latestVersion: version,
+}: MergeOutput): VersionEvent {
   if (writes.length > MAX_RECORD_COUNT) return { version };
   const records = writes
     .map(omitMergeState)
     .sort((left, right) => left.syncVersion - right.syncVersion);
   if (Buffer.byteLength(JSON.stringify(records)) > MAX_RECORD_BYTES) return { version };
   return { version, changes: { since, records } };
+}
+
+/** Tells the account's devices of `output`, which must have been committed. */
+export function announceOutput(events: EventBus, userId: string, output: MergeOutput): void {
+  if (output.writes.length === 0) return;
+  events.publish({ type: 'recordsChanged', userId, ...createVersionEvent(output) });
 }
