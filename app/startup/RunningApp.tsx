@@ -7,6 +7,7 @@ import { preloadNotes } from '../features/notes/preloadNotes';
 import { TEXT_SCALES, useSetting } from '../features/settings/settingsStore';
 import { purgeExpiredItems } from '../features/trash/purge';
 import { AppNavigator } from '../navigation/AppNavigator';
+import { deleteTemporaryFiles } from '../platform/files/temporaryFiles';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { waitForIdleAfterFrame } from '../runtime/waitForIdle';
 import { ThemedRoot } from './ThemedRoot';
@@ -14,6 +15,12 @@ import { ThemedRoot } from './ThemedRoot';
 export function RunningApp({ children }: { children?: ReactNode }): ReactNode {
   const runtime = useRuntime();
   useEffect(() => {
+    // This cannot wait for an idle period, by which time the user may have made a temporary file.
+    try {
+      deleteTemporaryFiles();
+    } catch (error) {
+      console.error('deleteTemporaryFiles failed', error);
+    }
     void waitForIdleAfterFrame().then(async () => {
       if (runtime.signal.aborted) return;
       preloadNotes(runtime)

@@ -202,6 +202,21 @@ test('a file follows its note through move, delete and restore, and goes with a 
   await waitFor(async () => expect(await files.listFiles()).toEqual([]));
 });
 
+test('on full storage, a purge frees its file before it can be stored', async () => {
+  const { runtime, storage } = await openSeededNote();
+  const { database } = runtime;
+  queuePickedDocuments(LOG);
+  await attach('File');
+  await screen.findByRole('button', { name: LOG.name });
+  storage.writeError = new Error('database or disk is full');
+  fireEvent.changeText(screen.getByLabelText('Section text'), 'Fix it now');
+  await screen.findByText(/storage is full/);
+
+  act(() => void database.commitChanges({ purged: { attachments: listAttachments(runtime) } }));
+  await waitFor(async () => expect(await getAttachmentFiles(runtime).listFiles()).toEqual([]));
+  storage.writeError = null;
+});
+
 test('the next start deletes the files that a crash left without a record', async () => {
   const { runtime, storage, closeApp } = await openSeededNote();
   queuePickedDocuments(LOG);

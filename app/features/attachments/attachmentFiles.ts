@@ -1,5 +1,6 @@
 import type { Attachment } from '../../../contract/records';
 import { buildAttachment } from '../../data/recordFactories';
+import { isStorageFullError } from '../../data/storage';
 import { createAttachmentFileStore } from '../../platform/files/attachmentFileStore';
 import { deleteTemporaryFiles } from '../../platform/files/temporaryFiles';
 import type { AttachmentFileStore } from '../../platform/files/types';
@@ -79,17 +80,20 @@ async function deleteOrphanedFiles(runtime: AppRuntime): Promise<void> {
 
 /** Deletes a purged attachment's file once the purge is stored, and the files that a crash left. */
 export function startAttachmentCleanup(runtime: AppRuntime): Promise<void> {
-  runtime.database.addCommitInterceptor((changes) => {
+  const { database } = runtime;
+  database.addCommitInterceptor((changes, origin) => {
     const purgedIds = changes.flatMap(({ entity, id, next }) =>
       entity === 'attachment' && !next ? id : [],
     );
     if (purgedIds.length === 0) return undefined;
-    runtime.database
-      .waitForWrites()
+    // On full storage, the user's purge can be stored only after its files have freed their space.
+    const { writeError } = database.status.getState();
+    const isUserPurge = origin === 'local' && changes.every(({ next }) => !next);
+    const isUrgent = isUserPurge && writeError !== null && isStorageFullError(writeError);
+    (isUrgent ? Promise.resolve() : database.waitForWrites())
       .then(() => getAttachmentFiles(runtime).deleteFiles(purgedIds))
       .catch((error: unknown) => console.error('Deleting purged attachment files failed', error));
     return undefined;
   });
-  deleteTemporaryFiles();
   return deleteOrphanedFiles(runtime);
 }

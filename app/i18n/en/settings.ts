@@ -105,8 +105,7 @@ export const settingsStrings = {
       unknownVersion:
         'This export comes from a newer version of Softreturn. Update the app, then import it again.',
       damagedManifest: 'The export’s list of contents is damaged. Export it again.',
-      damagedFile:
-        'Damaged inside the ZIP, so its note was left out. Download or export the ZIP again.',
+      damagedFile: 'Damaged inside the ZIP, so it was left out. Download or export the ZIP again.',
       missingFile: 'Listed in the export, but missing from the ZIP.',
       unreadableFile: 'Couldn’t be read from this device. Try again.',
       unsupportedType:
