@@ -43,7 +43,7 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!(@noble|cookie)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!@noble/)'],
 };
 
 module.exports = {

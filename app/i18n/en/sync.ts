@@ -22,7 +22,8 @@ export const syncStrings = {
       title_other: '{{count, number}} changes didn’t sync',
       detail: 'Nothing is lost.',
       rejected: 'The server didn’t accept this change.',
-      quota_exceeded: 'Your cloud storage is full. Delete some attachments forever to make room.',
+      quota_exceeded:
+        'Your cloud storage is full. Delete some notes or attachments forever to make room.',
       refused: 'An attachment couldn’t be transferred.',
       interrupted: 'An attachment’s transfer was interrupted.',
     },
@@ -30,7 +31,7 @@ export const syncStrings = {
       uploading: 'Uploading {{name}}',
       downloading: 'Downloading {{name}}',
       retry: 'Retry syncing {{name}}',
-      storageFull: 'Your cloud storage is full, so new attachments stay on this device.',
+      storageFull: 'Your cloud storage is full, so new text and attachments stay on this device.',
     },
     notice: {
       tabDeleted: 'The tab “{{name}}” was deleted on another device',
