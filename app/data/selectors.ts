@@ -42,6 +42,11 @@ export function selectNoteCount(state: DatabaseState, tabId: string): number {
   return selectNoteIndex(state, tabId).live.length;
 }
 
+export function isNoteInTab(state: DatabaseState, noteId: string | null, tabId: string): boolean {
+  const note = state.notes.get(noteId ?? '');
+  return note !== undefined && note.tabId === tabId && isLive(note);
+}
+
 /** Returns a new array of the live sections; empty unless the note's content is loaded. */
 export function listLiveSections(state: DatabaseState, noteId: string): Section[] {
   return state.contents.get(noteId)?.sections.filter(isLive) ?? [];

@@ -3,7 +3,7 @@ import { showToast } from '../../components/toast/toastStore';
 import type { Database } from '../../data/database';
 import type { DatabaseState } from '../../data/state';
 import { t } from '../../i18n';
-import { reportReadError } from '../notes/openNote';
+import { reportReadError } from '../storage-status/reportReadError';
 
 type AttachmentKey = Pick<Attachment, 'id' | 'noteId'>;
 

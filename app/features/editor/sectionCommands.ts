@@ -4,9 +4,9 @@ import { showActionMenu } from '../../components/dialog/showActionMenu';
 import { showToast, showUndoToast } from '../../components/toast/toastStore';
 import { t } from '../../i18n';
 import { announceMessage } from '../../platform/announce';
-import { reportReadError } from '../notes/openNote';
 import { copyText } from '../prompt/copyPrompt';
 import { buildSectionText, countSectionCharacters } from '../prompt/promptText';
+import { reportReadError } from '../storage-status/reportReadError';
 import type { NoteEditor } from './NoteEditor';
 import {
   addSectionBelow,

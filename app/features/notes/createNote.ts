@@ -2,14 +2,8 @@ import { POSITION_STEP } from '../../../contract/positions';
 import type { Section } from '../../../contract/records';
 import type { Database } from '../../data/database';
 import { buildNote, buildSection } from '../../data/recordFactories';
-import { isLive, listLiveSections, selectTab } from '../../data/selectors';
-import type { DatabaseState } from '../../data/state';
+import { isNoteInTab, listLiveSections, selectTab } from '../../data/selectors';
 import { allocateTopPositions } from './noteCommands';
-
-export function isNoteInTab(state: DatabaseState, noteId: string | null, tabId: string): boolean {
-  const note = state.notes.get(noteId ?? '');
-  return note !== undefined && note.tabId === tabId && isLive(note);
-}
 
 /** Builds sections for `noteId` with the text of `sources`, or one empty section without any. */
 export function copySections(database: Database, sources: Section[], noteId: string): Section[] {

@@ -4,9 +4,9 @@ import { showToast, showUndoToast } from '../../components/toast/toastStore';
 import { selectStripTabs, selectTabName } from '../../data/selectors';
 import { t } from '../../i18n';
 import type { AppRuntime } from '../../runtime/runtime';
+import { reportReadError } from '../storage-status/reportReadError';
 import { duplicateNote } from './duplicateNote';
 import { deleteNotes, moveNotes, type UndoCommand } from './noteCommands';
-import { reportReadError } from './openNote';
 
 function offerUndo(command: Promise<UndoCommand>, message: string): Promise<void> {
   return command.then((undoCommand) => showUndoToast(message, undoCommand), reportReadError);

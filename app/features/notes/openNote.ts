@@ -1,9 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import { showToast } from '../../components/toast/toastStore';
 import { isWideLayout } from '../../design/layout';
-import { t } from '../../i18n';
 import { getCurrentRouteName, navigateTo } from '../../navigation/navigationRef';
 import { createRuntimeSingleton, type AppRuntime } from '../../runtime/runtime';
+import { reportReadError } from '../storage-status/reportReadError';
 import { activateTab, updateTabViewState } from '../view-state/viewState';
 import { createDraftNote } from './createNote';
 
@@ -20,11 +19,6 @@ export const getEditorRequestStore = createRuntimeSingleton(() =>
     request: null,
   })),
 );
-
-export function reportReadError(error: unknown): void {
-  console.error('Storage read failed', error);
-  showToast({ message: t('storage.readFailed') });
-}
 
 function showLoadedNote(runtime: AppRuntime, noteId: string, target?: EditorTarget): void {
   const note = runtime.database.getState().notes.get(noteId);

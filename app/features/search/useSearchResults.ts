@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { selectNoteIndex } from '../../data/selectors';
 import { useDatabaseState, useRuntime } from '../../runtime/RuntimeContext';
-import { reportReadError } from '../notes/openNote';
+import { reportReadError } from '../storage-status/reportReadError';
 import { createSearchIndex, type IndexedNote } from './searchIndex';
 
 interface SearchResults {

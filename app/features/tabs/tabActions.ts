@@ -13,7 +13,7 @@ import { announceMessage } from '../../platform/announce';
 import type { AppRuntime } from '../../runtime/runtime';
 import { openPaywall } from '../billing/paywall';
 import { moveNotes } from '../notes/noteCommands';
-import { reportReadError } from '../notes/openNote';
+import { reportReadError } from '../storage-status/reportReadError';
 import { activateTab, getActiveTabId } from '../view-state/viewState';
 import { archiveTab, createTab, deleteTab, moveTab, restoreTab, unarchiveTab } from './tabCommands';
 import { commitTabRename, startTabRename, type TabLocation } from './tabRename';

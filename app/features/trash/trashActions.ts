@@ -5,7 +5,7 @@ import type { DatabaseState } from '../../data/state';
 import { t } from '../../i18n';
 import type { AppRuntime } from '../../runtime/runtime';
 import { selectNoteLabels } from '../notes/noteLabels';
-import { reportReadError } from '../notes/openNote';
+import { reportReadError } from '../storage-status/reportReadError';
 import { requestTabRestore } from '../tabs/tabActions';
 import { getItemNoteId, type DeletedItem } from './deletedItems';
 import { deleteForever } from './purge';

@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { isLive } from '../../data/selectors';
 import { selectAttachment } from '../../features/attachments/attachmentCommands';
-import { reportReadError } from '../../features/notes/openNote';
+import { reportReadError } from '../../features/storage-status/reportReadError';
 import { t } from '../../i18n';
 import { navigateBack } from '../../navigation/navigationRef';
 import type { ScreenProps } from '../../navigation/routeTypes';

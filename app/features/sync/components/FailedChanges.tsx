@@ -7,7 +7,7 @@ import type { DatabaseState } from '../../../data/state';
 import { t } from '../../../i18n';
 import { View } from '../../../platform/View';
 import { useDatabaseState, useRuntime } from '../../../runtime/RuntimeContext';
-import { reportReadError } from '../../notes/openNote';
+import { reportReadError } from '../../storage-status/reportReadError';
 import { listFailures, type SyncFailure } from '../syncStatus';
 import { getSyncHandle, useSyncStatus } from '../syncStores';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { reportReadError } from '../../../features/notes/openNote';
+import { reportReadError } from '../../../features/storage-status/reportReadError';
 import { getSyncQueues } from '../../../features/sync/syncStores';
 import { readDeletedItems } from '../../../features/trash/deletedItems';
 import type { TrashItem } from '../../../features/trash/trashActions';

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { isNoteInTab } from '../../../features/notes/createNote';
+import { isNoteInTab } from '../../../data/selectors';
 import { useTabViewState, useViewState } from '../../../features/view-state/useViewState';
 import { View } from '../../../platform/View';
 import { useDatabaseState } from '../../../runtime/RuntimeContext';

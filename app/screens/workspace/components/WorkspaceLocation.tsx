@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { selectTabName } from '../../../data/selectors';
-import { isNoteInTab } from '../../../features/notes/createNote';
-import { openNote, reportReadError } from '../../../features/notes/openNote';
+import { isNoteInTab, selectTabName } from '../../../data/selectors';
+import { openNote } from '../../../features/notes/openNote';
+import { reportReadError } from '../../../features/storage-status/reportReadError';
 import { useTabViewState, useViewState } from '../../../features/view-state/useViewState';
 import { activateTab } from '../../../features/view-state/viewState';
 import { t } from '../../../i18n';

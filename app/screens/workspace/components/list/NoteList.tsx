@@ -2,7 +2,7 @@ import { memo, useEffect, useRef, type ReactNode } from 'react';
 import type { Positioned } from '../../../../../contract/positions';
 import { WindowedList } from '../../../../components/WindowedList';
 import { selectNoteIndex, selectTab } from '../../../../data/selectors';
-import { reportReadError } from '../../../../features/notes/openNote';
+import { reportReadError } from '../../../../features/storage-status/reportReadError';
 import { useTabViewState } from '../../../../features/view-state/useViewState';
 import { getTabViewState, updateTabViewState } from '../../../../features/view-state/viewState';
 import { useDatabaseState, useRuntime } from '../../../../runtime/RuntimeContext';
