@@ -81,8 +81,8 @@ async function deploySecondBuild(page: Page, directory: string) {
 }
 
 async function expectRunningBuild(page: Page, buildDirectory: string) {
-  const entryPath = listScriptPaths(buildDirectory).find((url) => url.includes('/index-'))!;
-  await expect(page.locator('script[src*="/index-"]')).toHaveAttribute('src', entryPath);
+  const entryPath = listScriptPaths(buildDirectory).find((url) => url.includes('/index-1-'))!;
+  await expect(page.locator('script[src*="/index-1-"]')).toHaveAttribute('src', entryPath);
 }
 
 async function listCachedScriptPaths(page: Page) {

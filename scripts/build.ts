@@ -1,9 +1,9 @@
-import { addCompileHint } from './add-compile-hint';
 import { buildServer, compressWebBuild } from './build-server';
 import { buildServiceWorker } from './build-service-worker';
 import { assertReleaseSources } from './check-bundles';
 import { exportApp } from './export-app';
 import { preparePublicDirectories } from './prepare-public';
+import { splitStartupBundle } from './split-startup-bundle';
 
 async function buildProduction(): Promise<void> {
   preparePublicDirectories();
@@ -12,7 +12,7 @@ async function buildProduction(): Promise<void> {
     ['--source-maps'],
   );
   assertReleaseSources(outputPath, 'web');
-  addCompileHint(outputPath);
+  splitStartupBundle(outputPath);
   await buildServiceWorker(outputPath);
   await compressWebBuild(outputPath);
   await buildServer();

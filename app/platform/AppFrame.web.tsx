@@ -1,5 +1,5 @@
 import '../design/browser.css';
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useInsertionEffect, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../design/theme';
 import { View } from './View';
@@ -9,7 +9,8 @@ import { recoverLostFocus } from './web/lostFocus';
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   const { height } = useWindowDimensions();
   const { colorScheme, colors } = useTheme();
-  useLayoutEffect(() => {
+  // This restyles the whole page, so it precedes the layout effects that measure it.
+  useInsertionEffect(() => {
     document.documentElement.style.colorScheme = colorScheme;
     for (const meta of document.querySelectorAll('meta[name="theme-color"]')) {
       meta.setAttribute('content', colors.background);

@@ -20,10 +20,11 @@ export async function startRuntime(
   controller: AbortController,
   onOtherWindow: () => void,
 ): Promise<AppRuntime> {
+  const sessionAcquired = acquireWindowSession(services.storageName, onOtherWindow);
   const iconFontLoaded = loadIconFont().catch((error: unknown) =>
     console.error('loadIconFont failed', error),
   );
-  const session = await acquireWindowSession(services.storageName, onOtherWindow);
+  const session = await sessionAcquired;
   const database = await openDatabase({
     storage: services.storage,
     journal: session.journal,
