@@ -1,5 +1,5 @@
 // Tailwind loads this file through jiti, which compiles the TypeScript import.
-const { COLORS, RADII } = require('./app/design/tokens.ts');
+const { COLORS, RADII, TYPE_SCALE } = require('./app/design/tokens.ts');
 
 // Their resets and --tw-* defaults match every element, which slows each style recalculation.
 const UNUSED_GLOBAL_PLUGINS = [
@@ -19,6 +19,8 @@ const UNUSED_GLOBAL_PLUGINS = [
 
 module.exports = {
   content: [`${__dirname}/app/**/*.tsx`, `${__dirname}/dev/**/*.tsx`],
+  // Text.web.tsx builds these names at run time.
+  safelist: Object.keys({ ...COLORS.light, ...TYPE_SCALE }).map((name) => `text-${name}`),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   corePlugins: Object.fromEntries(UNUSED_GLOBAL_PLUGINS.map((name) => [name, false])),
@@ -32,6 +34,12 @@ module.exports = {
         Object.keys(COLORS.light).map((name) => [name, `var(--color-${name})`]),
       ),
     },
+    fontSize: Object.fromEntries(
+      Object.keys(TYPE_SCALE).map((name) => [
+        name,
+        [`var(--font-size-${name})`, `var(--line-height-${name})`],
+      ]),
+    ),
     extend: { borderRadius: { control: `${RADII.control}px`, dialog: `${RADII.dialog}px` } },
   },
 };

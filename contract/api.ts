@@ -5,13 +5,12 @@
 import { z } from 'zod';
 
 import {
-  EMAIL_PATTERN,
   ERROR_STATUS,
-  MAX_EMAIL_LENGTH,
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
   type ErrorCode,
 } from './api-constants';
+import { EMAIL_PATTERN, MAX_EMAIL_LENGTH } from './email-address';
 import type { Entitlement } from './entitlement';
 
 const timestampSchema = z.int().nonnegative();

@@ -4,18 +4,12 @@ import { useTheme } from '../design/theme';
 import type { ColorName, TextVariant } from '../design/tokens';
 import { TextElement } from '../platform/TextElement';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
 }
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
   const { typography, colors } = useTheme();
-  return (
-    <TextElement
-      aria-level={props.role === 'heading' ? 1 : undefined}
-      {...props}
-      style={[typography[variant], { color: colors[color] }, style]}
-    />
-  );
+  return <TextElement {...props} style={[typography[variant], { color: colors[color] }, style]} />;
 }

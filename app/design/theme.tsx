@@ -1,6 +1,6 @@
 import { vars } from 'nativewind';
 import { createContext, useContext, useEffect, useMemo, type ReactNode } from 'react';
-import { Appearance, Platform, StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
+import { Appearance, Platform, useColorScheme, type ViewStyle } from 'react-native';
 import { COLORS, TYPE_SCALE, type Colors, type ColorScheme } from './tokens';
 
 interface Theme {
@@ -22,7 +22,7 @@ function createTheme(colorScheme: ColorScheme, textScale: number): Theme {
   return {
     colorScheme,
     colors,
-    typography: StyleSheet.create(Object.fromEntries(typography) as typeof TYPE_SCALE),
+    typography: Object.fromEntries(typography) as typeof TYPE_SCALE,
     variables: vars(Object.fromEntries(variables)),
   };
 }

@@ -12,18 +12,17 @@ export function TextElement({
   children,
   ...props
 }: TextProps): ReactNode {
+  const inlineStyle = convertStyle(style);
   const clampClassName =
     numberOfLines === 1 ? 'text-one-line' : numberOfLines > 1 ? 'text-clamped' : '';
   return (
     <span
+      aria-level={props.role === 'heading' ? 1 : undefined}
       {...pickAriaProps(props)}
       dir="auto"
       data-testid={testID}
       className={`text-element ${clampClassName} ${className}`}
-      style={{
-        ...convertStyle(style),
-        ...(numberOfLines > 1 && { WebkitLineClamp: numberOfLines }),
-      }}
+      style={numberOfLines > 1 ? { ...inlineStyle, WebkitLineClamp: numberOfLines } : inlineStyle}
     >
       {children}
     </span>

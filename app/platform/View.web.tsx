@@ -19,7 +19,7 @@ export function View({
       className={`view ${className}`}
       data-pointer-events={pointerEvents}
       data-testid={testID}
-      style={style ? convertStyle(style) : undefined}
+      style={convertStyle(style)}
     />
   );
 }

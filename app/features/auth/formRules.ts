@@ -1,11 +1,10 @@
 import {
   CODE_LENGTH,
-  EMAIL_PATTERN,
-  MAX_EMAIL_LENGTH,
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
   normalizeCode,
 } from '../../../contract/api-constants';
+import { EMAIL_PATTERN, MAX_EMAIL_LENGTH } from '../../../contract/email-address';
 import { t } from '../../i18n';
 
 /** Japanese keyboards type full-width characters, and copied text can hold invisible ones. */

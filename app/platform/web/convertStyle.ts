@@ -9,11 +9,12 @@ function formatTransform(operations: readonly object[]): string {
 }
 
 /** `style` may hold only properties that CSS has too, which excludes `paddingVertical` and the like. */
-export function convertStyle(style: StyleProp<TextStyle | ViewStyle>): CSSProperties {
+export function convertStyle(style: StyleProp<TextStyle | ViewStyle>): CSSProperties | undefined {
+  if (!style) return undefined;
   const { lineHeight, transform, ...properties } = StyleSheet.flatten(style) as TextStyle;
   return {
     ...(properties as CSSProperties),
-    lineHeight: lineHeight && `${lineHeight}px`,
-    transform: typeof transform === 'object' ? formatTransform(transform) : transform,
+    ...(lineHeight && { lineHeight: `${lineHeight}px` }),
+    ...(Array.isArray(transform) && { transform: formatTransform(transform) }),
   };
 }
