@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { t } from '../../../i18n';
 import { navigateTo } from '../../../navigation/navigationRef';
 
-export function AllTabsButton(): ReactNode {
+export const AllTabsButton = memo(function AllTabsButton(): ReactNode {
   return (
     <IconButton
       icon="albums-outline"
@@ -12,4 +12,4 @@ export function AllTabsButton(): ReactNode {
       onPress={() => navigateTo('AllTabs')}
     />
   );
-}
+});

@@ -1,9 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { useStore, type StoreApi } from 'zustand';
 import { useTheme } from '../../../../design/theme';
 
-export function EdgeFade({ edge }: { edge: 'left' | 'right' }): ReactNode {
+interface EdgeFadeProps {
+  edge: 'left' | 'right';
+  clippedEdges: StoreApi<{ left: boolean; right: boolean }>;
+}
+
+export const EdgeFade = memo(function EdgeFade({ edge, clippedEdges }: EdgeFadeProps): ReactNode {
   const { background } = useTheme().colors;
+  if (!useStore(clippedEdges, (state) => state[edge])) return null;
   const transparent = `${background}00`;
   return (
     <LinearGradient
@@ -21,4 +28,4 @@ export function EdgeFade({ edge }: { edge: 'left' | 'right' }): ReactNode {
       }}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { createStore } from 'zustand';
 import { IconButton } from '../../../../components/IconButton';
 import { createReorderController } from '../../../../components/reorder/createReorderController';
 import { ReorderableList } from '../../../../components/reorder/ReorderableList';
@@ -27,8 +28,7 @@ export function TabStrip({ isWide }: { isWide: boolean }): ReactNode {
   const [controller] = useState(() => createReorderController('horizontal'));
   const { registerTab, focusTab, handleKeyDown } = useStripKeyboard(tabIds);
   const [contentWidth, setContentWidth] = useState(0);
-  const [isClippedLeft, setIsClippedLeft] = useState(false);
-  const [isClippedRight, setIsClippedRight] = useState(false);
+  const [clippedEdges] = useState(() => createStore(() => ({ left: false, right: false })));
   const layoutKey = useMemo(
     () => [tabs, renderedTabIds, contentWidth],
     [tabs, renderedTabIds, contentWidth],
@@ -43,8 +43,11 @@ export function TabStrip({ isWide }: { isWide: boolean }): ReactNode {
   );
 
   function updateClippedEdges(): void {
-    setIsClippedLeft(controller.getScrollOffset() > 1);
-    setIsClippedRight(controller.getScrollOffset() < controller.getMaxScrollOffset() - 1);
+    const offset = controller.getScrollOffset();
+    clippedEdges.setState({
+      left: offset > 1,
+      right: offset < controller.getMaxScrollOffset() - 1,
+    });
   }
 
   return (
@@ -84,8 +87,8 @@ export function TabStrip({ isWide }: { isWide: boolean }): ReactNode {
             focusTab={focusTab}
           />
         </ReorderableList>
-        {isClippedLeft && <EdgeFade edge="left" />}
-        {isClippedRight && <EdgeFade edge="right" />}
+        <EdgeFade edge="left" clippedEdges={clippedEdges} />
+        <EdgeFade edge="right" clippedEdges={clippedEdges} />
       </View>
       <IconButton
         icon="add"
