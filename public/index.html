@@ -13,7 +13,7 @@
     <meta name="theme-color" content="#1A1A1A" media="(prefers-color-scheme: dark)" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
-    <script src="/restore-theme.js" async blocking="render"></script>
+    <script src="/restore-theme.js"></script>
     <style>
       body {
         margin: 0;

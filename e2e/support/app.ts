@@ -44,9 +44,15 @@ export function readClipboard(page: Page) {
 }
 
 export async function expectNoAxeViolations(page: Page) {
-  // A fade that is under way lowers the measured contrast.
+  // A fade that is under way lowers the measured contrast. A hidden page's animations never advance.
   await page.waitForFunction(() =>
-    document.getAnimations().every(({ effect }) => effect?.getTiming().iterations === Infinity),
+    document
+      .getAnimations()
+      .every(
+        ({ effect }) =>
+          effect?.getTiming().iterations === Infinity ||
+          !(effect as KeyframeEffect).target?.checkVisibility(),
+      ),
   );
   const { violations } = await new AxeBuilder({ page }).analyze();
   expect(
