@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { useIsWideLayout } from '../../design/layout';
+import { useIsPanelLayout, useIsWideLayout } from '../../design/layout';
 import { LIST_WIDTH, RAIL_WIDTH, SHADOWS } from '../../design/tokens';
 import { TransitionView } from '../../platform/TransitionView';
 import { View } from '../../platform/View';
@@ -13,7 +13,9 @@ import { expireToast, hideToast, runToastAction, toastStore, type Toast } from '
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 10_000;
 /** Clears the bottom bar and the floating button. */
-const NARROW_POSITION = { left: 0, right: 0, marginBottom: 144 };
+const PHONE_POSITION = { left: 0, right: 0, marginBottom: 144 };
+/** Clears the bottom bar, and stays below a centred panel. */
+const TABLET_POSITION = { left: 64, right: 64, marginBottom: 72 };
 /** At the foot of the note list, where it covers none of the Editor. */
 const WIDE_POSITION = { left: RAIL_WIDTH, width: LIST_WIDTH, marginBottom: 16 };
 
@@ -35,7 +37,12 @@ function ToastPill({ toast }: { toast: Toast }): ReactNode {
       style={{ boxShadow: SHADOWS.raised, pointerEvents: action ? 'auto' : 'none' }}
     >
       <View className={`shrink py-2.5 pl-5 ${action ? '' : 'pr-5'}`}>
-        <Text variant="label" color="onInverse" className="text-center font-medium">
+        <Text
+          variant="label"
+          color="onInverse"
+          numberOfLines={action && 4}
+          className="text-center font-medium"
+        >
           {message}
         </Text>
         {detail !== undefined && (
@@ -68,6 +75,7 @@ export function ToastHost(): ReactNode {
   const toast = useStore(toastStore, (state) => state.toast);
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const centredPosition = useIsPanelLayout() ? TABLET_POSITION : PHONE_POSITION;
   useEffect(() => hideToast, []);
   return (
     <View
@@ -75,7 +83,7 @@ export function ToastHost(): ReactNode {
       role="status"
       pointerEvents="box-none"
       className="absolute flex-row justify-center px-4"
-      style={[isWide ? WIDE_POSITION : NARROW_POSITION, { bottom: insets.bottom }]}
+      style={[isWide ? WIDE_POSITION : centredPosition, { bottom: insets.bottom }]}
     >
       {toast && (
         <TransitionView fadesIn pointerEvents="box-none" style={{ flexShrink: 1 }}>
