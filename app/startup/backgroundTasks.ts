@@ -3,6 +3,7 @@ import { watchEmailLinks } from '../features/auth/openedEmailLinks';
 import { watchEntitlement } from '../features/billing/entitlementChecks';
 import { startDesktopApp } from '../features/desktop/startDesktopApp';
 import { startSync } from '../features/sync/startSync';
+import { t } from '../i18n';
 import { ROUTES } from '../navigation/routes';
 import type { AppRuntime } from '../runtime/runtime';
 import { waitForIdle } from '../runtime/waitForIdle';
@@ -15,7 +16,13 @@ async function preloadScreens({ signal }: AppRuntime): Promise<void> {
   }
 }
 
+/** The first `Intl.NumberFormat` takes about 20 ms to create, which would delay the first note. */
+function preloadNumberFormat(): void {
+  t('common.characterCount', { count: 0 });
+}
+
 const BACKGROUND_TASKS: ((runtime: AppRuntime) => unknown)[] = [
+  preloadNumberFormat,
   startSync,
   watchEntitlement,
   watchEmailLinks,
